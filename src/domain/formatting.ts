@@ -26,8 +26,7 @@ export function formatSplit(fromEpochMs: number, toEpochMs: number): string {
 /** The two largest units of a duration, unsigned: `6 s`, `10 min` or `1 h 5 min`. */
 export function formatDuration(durationMs: number): string {
   const { hours, minutes, seconds } = splitSeconds(Math.round(Math.abs(durationMs) / 1000));
-  const units =
-    hours > 0 ? [`${hours} h`, `${minutes} min`] : [`${minutes} min`, `${seconds} s`];
+  const units = hours > 0 ? [`${hours} h`, `${minutes} min`] : [`${minutes} min`, `${seconds} s`];
   return units.filter((unit) => !unit.startsWith('0')).join(' ') || '0 s';
 }
 

@@ -17,7 +17,8 @@ export interface ParsedResult extends RaceResult {
 export type ComputeSha256 = (text: string) => Promise<string>;
 
 // Times have at most 15 digits, so each one is within the range of `Date`.
-const PAYLOAD_PATTERN = /^##RES\*\*([^*]+)\*\*([^*]+)\*\*(\d{1,15})\*\*([^*]*)\*\*([0-9a-f]{64})##$/;
+const PAYLOAD_PATTERN =
+  /^##RES\*\*([^*]+)\*\*([^*]+)\*\*(\d{1,15})\*\*([^*]*)\*\*([0-9a-f]{64})##$/;
 const PASSAGE_PATTERN = /^([^|]+)\|(\d{1,15})$/;
 
 export async function buildResultPayload(

@@ -2,8 +2,7 @@ import type { Passage } from './race';
 
 /** A read that was not stored. `pcId` is null for the Test code. */
 export type MissedScan =
-  | { kind: 'saveFailed'; pcId: string | null }
-  | { kind: 'clockBlocked'; pcId: string | null };
+  { kind: 'saveFailed'; pcId: string | null } | { kind: 'clockBlocked'; pcId: string | null };
 
 export type ScanOutcome =
   | { kind: 'recorded'; passage: Passage }

@@ -51,9 +51,7 @@ export class RaceStorage {
   }
 
   listPassagesByReadTime(limit: number): Promise<Passage[]> {
-    return this.database.getAllAsync(`${SELECT_PASSAGES} ORDER BY read_at, seq LIMIT ?`, [
-      limit,
-    ]);
+    return this.database.getAllAsync(`${SELECT_PASSAGES} ORDER BY read_at, seq LIMIT ?`, [limit]);
   }
 
   insertRace(race: ActiveRace): Promise<void> {

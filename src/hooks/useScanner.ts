@@ -1,0 +1,59 @@
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+
+import { useServices } from '../contexts/ServicesContext';
+import type { ClockSample } from '../domain/clock';
+import { PresentationTracker } from '../domain/presentationTracker';
+import { parseScanCode, type ScanResult } from '../domain/scanCode';
+import {
+  INITIAL_SCANNER_STATE,
+  reduceScannerState,
+  type ScannerAction,
+  type ScannerState,
+} from '../domain/scannerState';
+
+export interface Scanner<Result> {
+  state: ScannerState<Result>;
+  dispatch: (action: ScannerAction<Result>) => void;
+  /** The camera callback. Its identity is stable. */
+  handleFrame: (text: string) => void;
+  /** Resumes and ends all presentations, so that a code still in view is read again. */
+  retryScan: () => void;
+}
+
+/** Calls `onCode` once per presentation, and only while the scanner is searching. */
+export function useScanner<Result>(
+  onCode: (code: ScanResult, sample: ClockSample) => void,
+): Scanner<Result> {
+  const { clock } = useServices();
+  const [presentations] = useState(() => new PresentationTracker());
+  const [state, setState] = useState<ScannerState<Result>>(INITIAL_SCANNER_STATE);
+  // Frames arrive faster than React renders, so the callback reads these refs.
+  const stateRef = useRef(state);
+  const onCodeRef = useRef(onCode);
+  useLayoutEffect(() => {
+    onCodeRef.current = onCode;
+  });
+
+  const dispatch = useCallback((action: ScannerAction<Result>) => {
+    stateRef.current = reduceScannerState(stateRef.current, action);
+    setState(stateRef.current);
+  }, []);
+
+  const handleFrame = useCallback(
+    (text: string) => {
+      const sample = clock.readSample();
+      const isHandled = presentations.extendPresentation(text, sample.uptimeMs);
+      if (isHandled || stateRef.current.phase !== 'searching') return;
+      presentations.startPresentation(text, sample.uptimeMs);
+      onCodeRef.current(parseScanCode(text), sample);
+    },
+    [clock, presentations],
+  );
+
+  function retryScan(): void {
+    presentations.endPresentations();
+    dispatch({ type: 'resume' });
+  }
+
+  return { state, dispatch, handleFrame, retryScan };
+}

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { BrandBar } from '../../components/layout/BrandBar';
+import { Page } from '../../components/layout/Page';
+import type { GlyphName } from '../../components/ui/Glyph';
+import { WideButton } from '../../components/ui/WideButton';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/metrics';
+import { fixedColors } from '../../theme/palettes';
+
+export interface HomePageProps {
+  navigation: ScreenProps<'Home'>['navigation'];
+  isCovered: boolean;
+}
+
+interface Props {
+  status?: ReactNode;
+  mainAction: { label: string; icon: GlyphName; onPress: () => void };
+  isCovered: boolean;
+  children: ReactNode;
+}
+
+export function HomeLayout({ status, mainAction, isCovered, children }: Props): ReactElement {
+  return (
+    <Page
+      header={<BrandBar trailing={status} />}
+      footer={<WideButton isMainAction colors={fixedColors.primary} {...mainAction} />}
+      isCovered={isCovered}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, gap: spacing.gap },
+});

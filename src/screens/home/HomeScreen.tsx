@@ -1,0 +1,41 @@
+import { useState, type ReactElement } from 'react';
+
+import { ClockNoticeDialog } from '../../components/race/ClockNoticeDialog';
+import { FinishDialog } from '../../components/race/FinishDialog';
+import { useClockNotice } from '../../hooks/useClockNotice';
+import { useRaceSnapshot } from '../../hooks/useRaceSnapshot';
+import type { ScreenProps } from '../../navigation/routes';
+import { ActiveHome } from './ActiveHome';
+import { EmptyHome } from './EmptyHome';
+import { FinishedHome } from './FinishedHome';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const { race, lastPassage } = useRaceSnapshot();
+  const { isNoticeOpen, dismissNotice } = useClockNotice();
+  const [isFinishOpen, setIsFinishOpen] = useState(false);
+  const pageProps = { navigation, isCovered: isNoticeOpen || isFinishOpen };
+
+  function showResult(): void {
+    setIsFinishOpen(false);
+    navigation.navigate('Result');
+  }
+
+  return (
+    <>
+      {!race && <EmptyHome {...pageProps} />}
+      {race?.state === 'active' && (
+        <ActiveHome
+          {...pageProps}
+          race={race}
+          lastPassage={lastPassage}
+          onFinish={() => setIsFinishOpen(true)}
+        />
+      )}
+      {race?.state === 'finished' && <FinishedHome {...pageProps} race={race} />}
+      {isNoticeOpen && <ClockNoticeDialog onDismiss={dismissNotice} />}
+      {isFinishOpen && (
+        <FinishDialog onCancel={() => setIsFinishOpen(false)} onFinished={showResult} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import which from 'which';
+
+export const PREVIEW_URL = 'http://localhost:8093';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser', 'google-chrome']
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+
+if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+
+export const LAUNCH_OPTIONS = { executablePath, args: ['--disable-quic'] };

@@ -1,0 +1,12 @@
+import { test } from '@playwright/test';
+
+import { APP_STATES, DISPLAY_VARIANTS, showAppState } from '../browser/appStates';
+
+for (const variant of DISPLAY_VARIANTS) {
+  for (const state of APP_STATES) {
+    test(`${variant.name}/${state.name}`, async ({ page }) => {
+      const { phone } = await showAppState(page, state, variant);
+      await phone.screenshot({ path: `screenshots/${variant.name}/${state.name}.png` });
+    });
+  }
+}
