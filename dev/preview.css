@@ -35,6 +35,11 @@
   border-radius: 28px;
 }
 
+/* As in React Native's layout, text may be narrower than its longest word. */
+.phone-screen [dir] {
+  min-width: 0;
+}
+
 .fake-camera {
   position: absolute;
   inset: 0;

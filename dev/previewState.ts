@@ -15,7 +15,7 @@ export interface PreviewState {
   shouldCameraFail: boolean;
   shouldRenderThrow: boolean;
   shouldFailNextWrite: boolean;
-  shouldDelayWrites: boolean;
+  shouldHoldWrites: boolean;
   shouldFailReads: boolean;
   /** The text of the code in front of the fake scanner. */
   presentedText: string | null;
@@ -32,7 +32,7 @@ let state: PreviewState = {
   shouldCameraFail: false,
   shouldRenderThrow: false,
   shouldFailNextWrite: false,
-  shouldDelayWrites: false,
+  shouldHoldWrites: false,
   shouldFailReads: false,
   presentedText: null,
   lastDeviceCall: 'none',

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { restartApp, updatePreviewState, usePreviewState } from '../previewState';
-import { SCENARIOS } from '../scenarios/scenarios';
-import { leaveAndReturn } from '../standIns/appState';
 import { ClockSection } from './ClockSection';
 import { ScannerSection } from './ScannerSection';
 import { FlagToggle, Toggle } from './Toggle';
+import { SCENARIOS } from '../scenarios/scenarios';
+import { leaveAndReturn } from '../standIns/appState';
 
 export function ControlPanel(): ReactElement {
   const isLargeText = usePreviewState((state) => state.isLargeText);
@@ -27,7 +27,7 @@ export function ControlPanel(): ReactElement {
         <h2>Faults</h2>
         <div className="row">
           <FlagToggle label="Fail the next write" flag="shouldFailNextWrite" />
-          <FlagToggle label="Delay writes by 2 s" flag="shouldDelayWrites" />
+          <FlagToggle label="Hold writes" flag="shouldHoldWrites" />
           <FlagToggle label="Fail reads" flag="shouldFailReads" />
           <FlagToggle label="Camera fails to start" flag="shouldCameraFail" />
           <FlagToggle label="Scanner throws in render" flag="shouldRenderThrow" />

@@ -2,7 +2,7 @@ import { openDeviceDatabase } from '../../src/services/device/database';
 import type { SqlDatabase } from '../../src/services/types';
 import { getPreviewState, updatePreviewState } from '../previewState';
 
-const WRITE_DELAY_MS = 2_000;
+const POLL_INTERVAL_MS = 100;
 
 /** Read by the benchmark. */
 export const databaseProbe = {
@@ -36,8 +36,8 @@ function injectReadFault<Result>(read: () => Promise<Result>): Promise<Result> {
 
 /** Runs between a transaction's statements and its COMMIT, so a failure causes a real rollback. */
 async function injectWriteFault(): Promise<void> {
-  if (getPreviewState().shouldDelayWrites) {
-    await new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS));
+  while (getPreviewState().shouldHoldWrites) {
+    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
   }
   if (getPreviewState().shouldFailNextWrite) {
     updatePreviewState({ shouldFailNextWrite: false });

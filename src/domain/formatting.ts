@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 
 const MAX_EMBEDDED_LENGTH = 60;
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\u202B\u202E]/;
+const LEFT_TO_RIGHT_MARK = '\u200E';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
@@ -50,7 +51,7 @@ export function formatEmbeddedText(text: string): string {
       ? `${codePoints.slice(0, MAX_EMBEDDED_LENGTH).join('').trimEnd()}…`
       : text;
   return RIGHT_TO_LEFT_CHARACTER.test(truncatedText)
-    ? `${FIRST_STRONG_ISOLATE}${truncatedText}${POP_DIRECTIONAL_ISOLATE}`
+    ? `${LEFT_TO_RIGHT_MARK}${FIRST_STRONG_ISOLATE}${truncatedText}${POP_DIRECTIONAL_ISOLATE}`
     : truncatedText;
 }
 

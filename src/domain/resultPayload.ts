@@ -49,15 +49,6 @@ export function parseResultPayload(payload: string): ParsedResult | null {
   return { teamId, teamName, finishedAt: Number(finishedAt), passages, checksum };
 }
 
-export async function verifyResultChecksum(
-  payload: string,
-  deviceSession: string,
-  computeSha256: ComputeSha256,
-): Promise<boolean> {
-  const prefix = payload.slice(0, payload.lastIndexOf('**') + '**'.length);
-  return payload === `${prefix}${await computeSha256(prefix + deviceSession)}##`;
-}
-
 function parsePassage(entry: string): ResultPassage | null {
   const [, escapedId, readAt] = PASSAGE_PATTERN.exec(entry) ?? [];
   const pcId = escapedId ? unescapeField(escapedId) : null;

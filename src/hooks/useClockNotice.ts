@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
 import { useRaceSnapshot } from './useRaceSnapshot';
+import { useServices } from '../contexts/ServicesContext';
 
 interface ClockNotice {
   isNoticeOpen: boolean;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
 import { useIsScreenActive } from './useIsScreenActive';
+import { useServices } from '../contexts/ServicesContext';
 
 /** Keeps the display on and at maximum brightness while the screen is active. */
 export function useCodeDisplay(): void {

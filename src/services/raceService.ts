@@ -1,3 +1,4 @@
+import { RaceStore } from './raceStore';
 import {
   evaluateClock,
   getRegistrationBaseline,
@@ -17,7 +18,6 @@ import { buildResultPayload } from '../domain/resultPayload';
 import type { ControlPointScan } from '../domain/scanCode';
 import type { ScanOutcome } from '../domain/scanOutcome';
 import { buildSignatureCode } from '../domain/verificationCodes';
-import { RaceStore } from './raceStore';
 import type { RaceStorage } from './storage/raceStorage';
 import type { AppServices } from './types';
 

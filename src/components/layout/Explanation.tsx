@@ -36,5 +36,5 @@ export function Explanation({ icon, tone, title, message, children }: Props): Re
 
 const styles = StyleSheet.create({
   content: { padding: spacing.gutter, gap: spacing.gutter },
-  compactContent: { paddingHorizontal: spacing.gutter, gap: spacing.gap },
+  compactContent: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, gap: spacing.gap },
 });

@@ -2,10 +2,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { formatCount, formatEmbeddedText, formatTime } from '../../domain/formatting';
+import { waitForPaint } from '../../hooks/useAfterPaint';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useClockState } from '../../hooks/useClockState';
 import { useRaceSnapshot } from '../../hooks/useRaceSnapshot';
-import { waitForPaint } from '../../hooks/useAfterPaint';
 import { fixedColors } from '../../theme/palettes';
 import { StrongText, SupportingText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
@@ -60,7 +60,7 @@ export function FinishDialog({ onCancel, onFinished }: Props): ReactElement {
         <StrongText>{formatCount(race?.passageCount ?? 0, 'passage')}</StrongText>
         {lastPassage && (
           <>
-            , the last one{' '}
+            {lastPassage.seq === 1 ? ': ' : ', the last one '}
             <StrongText>
               {formatEmbeddedText(lastPassage.pcId)} at {formatTime(lastPassage.readAt)}
             </StrongText>

@@ -50,16 +50,18 @@ export const PassageRow = memo(function PassageRow(props: Props): ReactElement {
           <NumberDot value={passage.seq} size={36} />
           <View style={[styles.trail, !isLastOfDay && trailStyle]} />
         </View>
-        <AppText
-          variant={passage.pcId.length <= MAX_SHORT_ID_LENGTH ? 'rowTitle' : 'bodyMedium'}
-          numberOfLines={5}
-          style={styles.pcId}
-        >
-          {passage.pcId}
-        </AppText>
-        <View style={styles.times}>
-          <AppText variant="numberSmall">{time}</AppText>
-          {split && <SupportingText variant="caption">{split}</SupportingText>}
+        <View style={styles.details}>
+          <AppText
+            variant={passage.pcId.length <= MAX_SHORT_ID_LENGTH ? 'rowTitle' : 'bodyMedium'}
+            numberOfLines={4}
+            style={styles.pcId}
+          >
+            {passage.pcId}
+          </AppText>
+          <View style={styles.times}>
+            <AppText variant="numberSmall">{time}</AppText>
+            {split && <SupportingText variant="caption">{split}</SupportingText>}
+          </View>
         </View>
       </View>
     </View>
@@ -91,6 +93,15 @@ const styles = StyleSheet.create({
   },
   marker: { alignSelf: 'stretch', alignItems: 'center', minWidth: 42 },
   trail: { flex: 1, width: 2 },
-  pcId: { flex: 1, marginVertical: spacing.sm },
-  times: { alignItems: 'flex-end', paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  // The times wrap below an id that is too long to share their line.
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  pcId: { maxWidth: '100%' },
+  times: { flexGrow: 1, alignItems: 'flex-end', paddingRight: spacing.xs },
 });

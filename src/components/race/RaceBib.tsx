@@ -30,7 +30,7 @@ export function RaceBib(props: { teamId: string; isSmall?: boolean }): ReactElem
 const styles = StyleSheet.create({
   bib: {
     minWidth: 48,
-    maxWidth: '45%',
+    maxWidth: '100%',
     borderRadius: radius.bib,
     overflow: 'hidden',
     backgroundColor: lightPalette.surfaceVariant,

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ContourPanel } from './ContourPanel';
+import { PanelLabel } from './PanelLabel';
+import { TeamHeading } from './TeamHeading';
 import { formatCount, formatDay, formatNumber, formatTime } from '../../domain/formatting';
 import type { Passage, Race } from '../../domain/race';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing } from '../../theme/metrics';
 import { fixedColors } from '../../theme/palettes';
 import { AppText } from '../ui/AppText';
-import { ContourPanel } from './ContourPanel';
-import { PanelLabel } from './PanelLabel';
-import { TeamHeading } from './TeamHeading';
 
 const MAX_SHORT_SUBJECT_LENGTH = 12;
 
@@ -20,6 +20,8 @@ interface Props {
 
 export function RacePanel({ race, lastPassage }: Props): ReactElement {
   const isCompact = useIsCompact();
+  // Before the first passage, a short phone needs the space for the Test code hint.
+  const hasLatestEvent = !isCompact || lastPassage !== null || race.state === 'finished';
   return (
     <ContourPanel style={[styles.panel, isCompact && styles.compactPanel]}>
       <TeamHeading team={race} isSmall={isCompact} />
@@ -29,10 +31,12 @@ export function RacePanel({ race, lastPassage }: Props): ReactElement {
           {formatNumber(race.passageCount)}
         </AppText>
       </View>
-      <View accessible style={[styles.latestEvent, isCompact && styles.compactLatestEvent]}>
-        <PanelLabel>{race.state === 'finished' ? 'Finished' : 'Last passage'}</PanelLabel>
-        <LatestEvent race={race} lastPassage={lastPassage} />
-      </View>
+      {hasLatestEvent && (
+        <View accessible style={[styles.latestEvent, isCompact && styles.compactLatestEvent]}>
+          <PanelLabel>{race.state === 'finished' ? 'Finished' : 'Last passage'}</PanelLabel>
+          <LatestEvent race={race} lastPassage={lastPassage} />
+        </View>
+      )}
     </ContourPanel>
   );
 }

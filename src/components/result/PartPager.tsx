@@ -8,20 +8,18 @@ import {
 } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { QrCode } from './QrCode';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { spacing, targetSize } from '../../theme/metrics';
 import { codePalette } from '../../theme/palettes';
 import { AppText, SupportingText } from '../ui/AppText';
 import { RoundButton } from '../ui/RoundButton';
-import { useCodeSize } from './CodePage';
-import { QrCode } from './QrCode';
 
 // Parts within five pages stay mounted and are not encoded again. Each one holds a bitmap.
 const MOUNTED_PAGE_COUNT = 11;
 
 export function PartPager({ parts }: { parts: string[] }): ReactElement {
   const { width } = useSafeAreaFrame();
-  const codeSize = useCodeSize();
   const listRef = useRef<FlatList<string>>(null);
   const [visibleIndex, setVisibleIndex] = useState(0);
   // The visible part is encoded first, and its neighbours one frame later.
@@ -56,7 +54,6 @@ export function PartPager({ parts }: { parts: string[] }): ReactElement {
             <QrCode
               label={`Result code, part ${index + 1} of ${parts.length}`}
               text={item}
-              size={codeSize}
               isEnabled={Math.abs(index - visibleIndex) <= encodedDistance}
             />
           </View>
@@ -75,7 +72,7 @@ export function PartPager({ parts }: { parts: string[] }): ReactElement {
           <AppText variant="number">{`${visibleIndex + 1}/${parts.length}`}</AppText>
           <SupportingText variant="caption" style={styles.hint}>
             {visibleIndex === parts.length - 1
-              ? 'Then show 2 · Verification'
+              ? 'Then show Verification'
               : 'Swipe to show every part'}
           </SupportingText>
         </View>

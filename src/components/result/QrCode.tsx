@@ -4,8 +4,12 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useCodeSize } from '../../hooks/useCodeSize';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { spacing } from '../../theme/metrics';
 import { fixedColors, lightPalette } from '../../theme/palettes';
 import { EmptyMessage } from '../layout/EmptyMessage';
+import { SupportingText } from '../ui/AppText';
 
 const QUIET_ZONE_MODULES = 4;
 
@@ -14,14 +18,16 @@ interface Props {
   label: string;
   /** Null keeps the busy state. */
   text: string | null;
-  size: number;
+  caption?: string;
   /** False postpones encoding. A code that has been drawn stays drawn. */
   isEnabled?: boolean;
 }
 
 /** Encoding blocks the JavaScript thread, so a busy state is painted first. */
-export function QrCode({ label, text, size, isEnabled = true }: Props): ReactElement {
+export function QrCode({ label, text, caption, isEnabled = true }: Props): ReactElement {
   const { logError } = useServices();
+  const size = useCodeSize();
+  const captionVariant = useIsCompact() ? 'caption' : 'body';
   const canEncode = useAfterPaint(isEnabled) && text !== null;
   const [hasOverflowed, setHasOverflowed] = useState(false);
 
@@ -37,30 +43,37 @@ export function QrCode({ label, text, size, isEnabled = true }: Props): ReactEle
         icon="qr-code-outline"
         tone="warning"
         title="Too long for a QR code"
-        message="Show this screen to the organizers. Your passages and result code are not affected."
+        message="Show this screen to the organizers. Your passages and result code are safe."
       />
     );
   }
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      aria-busy={!canEncode}
-      style={[styles.box, { width: size, height: size }]}
-    >
-      {canEncode ? (
-        <QRCode
-          value={text}
-          size={size}
-          ecl="L"
-          quietZone={(QUIET_ZONE_MODULES * size) / getMinimumModuleCount(text)}
-          color={fixedColors.qrCode.foreground}
-          backgroundColor={fixedColors.qrCode.background}
-          onError={handleError}
-        />
-      ) : (
-        <ActivityIndicator size="large" color={lightPalette.supportingText} />
+    <View>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        aria-busy={!canEncode}
+        style={[styles.box, { width: size, height: size }]}
+      >
+        {canEncode ? (
+          <QRCode
+            value={text}
+            size={size}
+            ecl="L"
+            quietZone={(QUIET_ZONE_MODULES * size) / getMinimumModuleCount(text)}
+            color={fixedColors.qrCode.foreground}
+            backgroundColor={fixedColors.qrCode.background}
+            onError={handleError}
+          />
+        ) : (
+          <ActivityIndicator size="large" color={lightPalette.supportingText} />
+        )}
+      </View>
+      {caption && (
+        <SupportingText variant={captionVariant} style={styles.caption}>
+          {caption}
+        </SupportingText>
       )}
     </View>
   );
@@ -76,4 +89,5 @@ function getMinimumModuleCount(text: string): number {
 
 const styles = StyleSheet.create({
   box: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  caption: { paddingHorizontal: spacing.gutter, textAlign: 'center' },
 });

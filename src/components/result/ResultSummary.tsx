@@ -1,18 +1,39 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDay, formatNumber, formatTime } from '../../domain/formatting';
+import { formatCount, formatDay, formatNumber, formatTime } from '../../domain/formatting';
 import type { Race } from '../../domain/race';
-import { spacing } from '../../theme/metrics';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { radius, spacing } from '../../theme/metrics';
 import { fixedColors } from '../../theme/palettes';
 import { ContourPanel } from '../race/ContourPanel';
 import { PanelLabel } from '../race/PanelLabel';
+import { RaceBib } from '../race/RaceBib';
 import { TeamHeading } from '../race/TeamHeading';
 import { AppText } from '../ui/AppText';
 
 export function ResultSummary({ race }: { race: Race }): ReactElement {
   const [eventName, eventTime] =
     race.state === 'finished' ? ['Finished', race.finishedAt] : ['Registered', race.registeredAt];
+  if (useIsCompact()) {
+    return (
+      <View style={[styles.wrapper, styles.compactWrapper]}>
+        <ContourPanel style={styles.compactPanel}>
+          <View style={styles.compactBib}>
+            <RaceBib teamId={race.teamId} isSmall />
+          </View>
+          <View accessible style={styles.compactText}>
+            <AppText variant="captionStrong" color={fixedColors.panelText} numberOfLines={1}>
+              {race.teamName}
+            </AppText>
+            <AppText variant="caption" color={fixedColors.panelLabel}>
+              {formatCount(race.passageCount, 'passage')} · {formatTime(eventTime)}
+            </AppText>
+          </View>
+        </ContourPanel>
+      </View>
+    );
+  }
   return (
     <View style={styles.wrapper}>
       <ContourPanel style={styles.panel}>
@@ -44,6 +65,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gap,
   },
+  compactWrapper: { paddingTop: spacing.sm },
+  compactPanel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    padding: spacing.sm,
+    borderRadius: radius.card,
+  },
+  compactBib: { maxWidth: '35%' },
+  compactText: { flex: 1 },
   panel: { padding: spacing.gutter, gap: spacing.gap },
   readouts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gap, rowGap: spacing.sm },
   readout: { flexGrow: 1, maxWidth: '100%' },

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { describeMissedScan } from './outcomeContent';
 import { MissedScanContext } from '../../contexts/MissedScanContext';
 import type { MissedScan } from '../../domain/scanOutcome';
 import { fixedColors } from '../../theme/palettes';
@@ -8,7 +9,6 @@ import { SAVE_FAILED_MESSAGE } from '../ui/Callout';
 import { GlyphTile } from '../ui/GlyphTile';
 import { PromptDialog } from '../ui/PromptDialog';
 import { WideButton } from '../ui/WideButton';
-import { describeMissedScan } from './outcomeContent';
 
 /** Shows, over any screen, a scan that failed after its scanner was closed. */
 export function MissedScanHost({ children }: { children: ReactNode }): ReactElement {

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Animated, Easing, ScrollView, StyleSheet, View } from 'react-native';
 
+import { Countdown } from './Countdown';
+import { getOutcomeContent } from './outcomeContent';
 import type { BannerOutcome } from '../../domain/scanOutcome';
 import { useAnimationProgress } from '../../hooks/useAnimationProgress';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -11,8 +13,6 @@ import { AppText } from '../ui/AppText';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Glyph } from '../ui/Glyph';
 import { WideButton } from '../ui/WideButton';
-import { Countdown } from './Countdown';
-import { getOutcomeContent } from './outcomeContent';
 
 const ENTRANCE_MS = 200;
 const ENTRANCE_EASING = Easing.out(Easing.cubic);
@@ -31,10 +31,10 @@ export function OutcomeBanner({ outcome, onScanAnother, onRetry, onDone }: Props
   const isCompact = useIsCompact();
   const entrance = useAnimationProgress(ENTRANCE_MS, ENTRANCE_EASING);
   const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [80, 0] });
-  useAnnouncement([title, detail].filter(Boolean).join('. '));
+  useAnnouncement([title.replace('\n', ' '), detail].filter(Boolean).join('. '));
 
   const buttonColors = { foreground: background, background: foreground };
-  const isLargeTitle = !isCompact && title.length <= MAX_SHORT_TITLE_LENGTH;
+  const fullSizeVariant = title.length <= MAX_SHORT_TITLE_LENGTH ? 'banner' : 'subtitle';
   return (
     <Animated.View
       style={[
@@ -50,7 +50,7 @@ export function OutcomeBanner({ outcome, onScanAnother, onRetry, onDone }: Props
             {label}
           </AppText>
         </View>
-        <AppText role="heading" variant={isLargeTitle ? 'banner' : 'subtitle'} color={foreground}>
+        <AppText role="heading" variant={isCompact ? 'header' : fullSizeVariant} color={foreground}>
           {title}
         </AppText>
         {detail && (
@@ -67,7 +67,7 @@ export function OutcomeBanner({ outcome, onScanAnother, onRetry, onDone }: Props
           </View>
         ))}
       </ScrollView>
-      <ButtonRow>
+      <ButtonRow minButtonWidth="32%">
         {outcome.kind === 'testPassed' && (
           <WideButton
             label="Done"

@@ -9,6 +9,7 @@ interface OutcomeContent {
   tone: Tone;
   icon: GlyphName;
   label: string;
+  /** Holds a line break, so that wrapping never separates "not" from "recorded". */
   title: string;
   detail?: string;
   passedChecks?: string[];
@@ -22,7 +23,7 @@ export function getOutcomeContent(outcome: BannerOutcome): OutcomeContent {
         tone: 'success',
         icon: 'checkmark-circle',
         label: `Passage ${seq}`,
-        title: `${formatEmbeddedText(pcId)} recorded at ${formatTime(readAt)}`,
+        title: `${formatEmbeddedText(pcId)} recorded\nat ${formatTime(readAt)}`,
       };
     }
     case 'duplicate': {
@@ -40,7 +41,7 @@ export function getOutcomeContent(outcome: BannerOutcome): OutcomeContent {
         tone: 'info',
         icon: 'flask',
         label: `Test · ${formatTime(outcome.readAt)}`,
-        title: 'Test reading OK – not recorded',
+        title: 'Test reading OK –\nnot recorded',
         passedChecks: ['The camera reads codes', 'The clock check passes', 'This phone can save'],
       };
     case 'saveFailed':
@@ -48,7 +49,7 @@ export function getOutcomeContent(outcome: BannerOutcome): OutcomeContent {
         tone: 'error',
         icon: 'close-circle',
         label: outcome.pcId === null ? 'Test failed' : 'Not recorded',
-        title: SAVE_FAILED_MESSAGE,
+        title: SAVE_FAILED_MESSAGE.replace('– ', '–\n'),
         detail:
           outcome.pcId === null
             ? 'A real scan would not have been recorded. Free some space on this phone.'

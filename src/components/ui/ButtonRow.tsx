@@ -3,12 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/metrics';
 
+interface Props {
+  minButtonWidth: `${number}%`;
+  children: ReactNode;
+}
+
 /** Buttons side by side, or stacked when their labels do not fit in one row. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+export function ButtonRow({ minButtonWidth, children }: Props): ReactElement {
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((button, index) => (
-        <View key={index} style={styles.cell}>
+        <View key={index} style={[styles.cell, { minWidth: minButtonWidth }]}>
           {button}
         </View>
       ))}
@@ -18,5 +23,5 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gap, rowGap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '32%', maxWidth: '100%' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
 });

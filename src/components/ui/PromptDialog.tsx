@@ -3,13 +3,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from './AppText';
+import { ButtonRow } from './ButtonRow';
+import { ErrorCallout, SAVE_FAILED_MESSAGE } from './Callout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { radius, spacing } from '../../theme/metrics';
-import { AppText } from './AppText';
-import { ButtonRow } from './ButtonRow';
-import { ErrorCallout, SAVE_FAILED_MESSAGE } from './Callout';
+
+const MAX_SHORT_TITLE_LENGTH = 60;
 
 interface Props {
   title: string;
@@ -26,6 +28,7 @@ interface Props {
 export function PromptDialog(props: Props): ReactElement {
   const { palette } = useAppTheme();
   const isCompact = useIsCompact();
+  const isLargeTitle = !isCompact && props.title.length <= MAX_SHORT_TITLE_LENGTH;
   useAnnouncement(props.title);
 
   return (
@@ -40,13 +43,13 @@ export function PromptDialog(props: Props): ReactElement {
         <DialogBody padding={isCompact ? spacing.gutter : spacing.xl}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {props.illustration}
-            <AppText role="heading" variant={isCompact ? 'header' : 'subtitle'}>
+            <AppText role="heading" variant={isLargeTitle ? 'subtitle' : 'header'}>
               {props.title}
             </AppText>
             {props.children}
           </ScrollView>
           {props.hasSaveFailed && <ErrorCallout message={SAVE_FAILED_MESSAGE} />}
-          <ButtonRow>{props.buttons}</ButtonRow>
+          <ButtonRow minButtonWidth="46%">{props.buttons}</ButtonRow>
         </DialogBody>
       </Dialog>
     </Portal>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { fixedColors } from '../../theme/palettes';
 import { ErrorCallout } from './Callout';
 import { WideButton } from './WideButton';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { fixedColors } from '../../theme/palettes';
 
 interface Props {
   label: string;

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ClockRemedy } from './ClockRemedy';
 import { Explanation } from '../../components/layout/Explanation';
 import { Page } from '../../components/layout/Page';
 import { TitleBar } from '../../components/layout/TitleBar';
@@ -19,7 +20,6 @@ import { useClockState } from '../../hooks/useClockState';
 import { useRaceSnapshot } from '../../hooks/useRaceSnapshot';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
-import { ClockRemedy } from './ClockRemedy';
 
 export function ClockBlockedScreen(props: ScreenProps<'ClockBlocked'>): ReactElement | null {
   const { navigation, route } = props;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { HomeLayout, type HomePageProps } from './HomeLayout';
 import { RacePanel } from '../../components/race/RacePanel';
 import { Callout } from '../../components/ui/Callout';
 import { MenuRow } from '../../components/ui/MenuRow';
@@ -7,7 +8,6 @@ import { OutlinedGroup } from '../../components/ui/OutlinedGroup';
 import { StatusPill } from '../../components/ui/StatusPill';
 import type { ActiveRace, Passage } from '../../domain/race';
 import { useClockState } from '../../hooks/useClockState';
-import { HomeLayout, type HomePageProps } from './HomeLayout';
 
 interface Props extends HomePageProps {
   race: ActiveRace;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { HomeLayout, type HomePageProps } from './HomeLayout';
 import { RacePanel } from '../../components/race/RacePanel';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { OutlinedGroup } from '../../components/ui/OutlinedGroup';
 import { StatusPill } from '../../components/ui/StatusPill';
 import type { FinishedRace } from '../../domain/race';
-import { HomeLayout, type HomePageProps } from './HomeLayout';
 
 interface Props extends HomePageProps {
   race: FinishedRace;

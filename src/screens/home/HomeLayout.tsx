@@ -5,6 +5,7 @@ import { BrandBar } from '../../components/layout/BrandBar';
 import { Page } from '../../components/layout/Page';
 import type { GlyphName } from '../../components/ui/Glyph';
 import { WideButton } from '../../components/ui/WideButton';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
 import { fixedColors } from '../../theme/palettes';
@@ -22,13 +23,18 @@ interface Props {
 }
 
 export function HomeLayout({ status, mainAction, isCovered, children }: Props): ReactElement {
+  // The gap keeps a gloved tap on the main action away from the row above it.
+  const paddingBottom = useIsCompact() ? 0 : spacing.gap;
   return (
     <Page
       header={<BrandBar trailing={status} />}
       footer={<WideButton isMainAction colors={fixedColors.primary} {...mainAction} />}
       isCovered={isCovered}
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         {children}
       </ScrollView>
     </Page>

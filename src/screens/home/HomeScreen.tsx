@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
+import { ActiveHome } from './ActiveHome';
+import { EmptyHome } from './EmptyHome';
+import { FinishedHome } from './FinishedHome';
 import { ClockNoticeDialog } from '../../components/race/ClockNoticeDialog';
 import { FinishDialog } from '../../components/race/FinishDialog';
 import { useClockNotice } from '../../hooks/useClockNotice';
 import { useRaceSnapshot } from '../../hooks/useRaceSnapshot';
 import type { ScreenProps } from '../../navigation/routes';
-import { ActiveHome } from './ActiveHome';
-import { EmptyHome } from './EmptyHome';
-import { FinishedHome } from './FinishedHome';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { race, lastPassage } = useRaceSnapshot();

@@ -25,7 +25,7 @@ export function PassagesScreen(): ReactElement {
       <FailurePage
         header={header}
         title="Could not load your passages"
-        message="Nothing has been deleted."
+        message="Nothing has been deleted. Try again, and restart the phone if it keeps failing."
         onRetry={retryLoad}
       />
     );

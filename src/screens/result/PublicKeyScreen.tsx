@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { CodeCaption, CodePage, useCodeSize } from '../../components/result/CodePage';
+import { CodePage } from '../../components/result/CodePage';
 import { QrCode } from '../../components/result/QrCode';
 import { buildPublicKeyCode } from '../../domain/verificationCodes';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
@@ -8,7 +8,6 @@ import { useRaceSnapshot } from '../../hooks/useRaceSnapshot';
 
 export function PublicKeyScreen(): ReactElement | null {
   const { race } = useRaceSnapshot();
-  const codeSize = useCodeSize();
   // Key derivation blocks the JavaScript thread, so the busy state is painted first.
   const hasPainted = useAfterPaint();
   const publicKeyCode = useMemo(
@@ -19,11 +18,11 @@ export function PublicKeyScreen(): ReactElement | null {
 
   return (
     <CodePage title="Verification code" race={race}>
-      <QrCode label="Verification code" text={publicKeyCode} size={codeSize} />
-      <CodeCaption>
-        Show this at check-in if the organizers ask. It lets them confirm later that your result
-        came from this phone.
-      </CodeCaption>
+      <QrCode
+        label="Verification code"
+        text={publicKeyCode}
+        caption="Show this at check-in if the organizers ask. It lets them confirm later that your result came from this phone."
+      />
     </CodePage>
   );
 }

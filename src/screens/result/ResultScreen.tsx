@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CodeCaption, CodePage, useCodeSize } from '../../components/result/CodePage';
+import { CodePage } from '../../components/result/CodePage';
 import { CodeTabs, type CodeTab } from '../../components/result/CodeTabs';
 import { PartPager } from '../../components/result/PartPager';
 import { QrCode } from '../../components/result/QrCode';
@@ -10,7 +10,6 @@ import { useRaceSnapshot } from '../../hooks/useRaceSnapshot';
 
 export function ResultScreen(): ReactElement | null {
   const { race } = useRaceSnapshot();
-  const codeSize = useCodeSize();
   const [selectedTab, setSelectedTab] = useState<CodeTab>('result');
   if (race?.state !== 'finished') return null;
 
@@ -23,26 +22,25 @@ export function ResultScreen(): ReactElement | null {
         <ResultCodes payload={race.resultPayload} />
       </View>
       {isVerification && (
-        <View>
-          <QrCode label="Verification code" text={race.signatureCode} size={codeSize} />
-          <CodeCaption>
-            Lets the organizers confirm that your result came from this phone, unchanged.
-          </CodeCaption>
-        </View>
+        <QrCode
+          label="Verification code"
+          text={race.signatureCode}
+          caption="Lets the organizers confirm that your result came from this phone, unchanged."
+        />
       )}
     </CodePage>
   );
 }
 
 function ResultCodes({ payload }: { payload: string }): ReactElement {
-  const codeSize = useCodeSize();
   const parts = useMemo(() => splitResultPayload(payload), [payload]);
   if (parts.length > 1) return <PartPager parts={parts} />;
   return (
-    <>
-      <QrCode label="Result code" text={payload} size={codeSize} />
-      <CodeCaption>Show this code to the organizers, then show 2 · Verification.</CodeCaption>
-    </>
+    <QrCode
+      label="Result code"
+      text={payload}
+      caption="Show this code to the organizers, then show the Verification tab."
+    />
   );
 }
 

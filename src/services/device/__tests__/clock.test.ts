@@ -1,0 +1,3 @@
+test('a missing native module fails at import', () => {
+  expect(() => jest.requireActual('../clock')).toThrow(/DeviceClock/);
+});
