@@ -18,6 +18,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
   ],
   webServer: {
     command: 'npm run serve:preview',

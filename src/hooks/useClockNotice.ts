@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { useRaceSnapshot } from './useRaceSnapshot';
 import { useServices } from '../contexts/ServicesContext';
 
 interface ClockNotice {
@@ -11,7 +10,7 @@ interface ClockNotice {
 /** The one-time notice for iOS, which does not expose its automatic time setting. */
 export function useClockNotice(): ClockNotice {
   const { platform, raceService, logError } = useServices();
-  const { isClockNoticeDismissed } = useRaceSnapshot();
+  const { isClockNoticeDismissed } = raceService.store.getSnapshot();
   const [isNoticeOpen, setIsNoticeOpen] = useState(platform === 'ios' && !isClockNoticeDismissed);
 
   // If the write fails, the notice shows again at the next launch.

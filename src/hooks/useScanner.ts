@@ -36,7 +36,8 @@ export function useScanner<Result>(
 
   const dispatch = useCallback((action: ScannerAction<Result>) => {
     stateRef.current = reduceScannerState(stateRef.current, action);
-    setState(stateRef.current);
+    // Saving looks like searching, and a render would delay the write's statements.
+    if (stateRef.current.phase !== 'saving') setState(stateRef.current);
   }, []);
 
   const handleFrame = useCallback(

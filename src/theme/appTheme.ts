@@ -1,4 +1,4 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { darkPalette, fixedColors, type Palette } from './palettes';
 
@@ -8,13 +8,14 @@ export interface AppTheme extends MD3Theme {
 
 /** An `animation.scale` of 0 disables the animations of Paper and of the app. */
 export function buildAppTheme(palette: Palette, animationScale: number): AppTheme {
-  const baseTheme = palette === darkPalette ? MD3DarkTheme : MD3LightTheme;
+  // Importing MD3LightTheme or MD3DarkTheme would make Paper's Babel plugin bundle all of Paper.
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: palette === darkPalette,
     palette,
     animation: { scale: animationScale },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: palette.tones.success.foreground,
       background: palette.background,
       surface: palette.surface,

@@ -1,7 +1,7 @@
 import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
-import { AndroidConfig } from 'expo/config-plugins';
+import { XML } from 'expo/config-plugins';
 import { parse as parsePlist } from 'plist';
 
 import { BUILD_TIMEOUT_MS, createTemporaryDirectory, removeDirectory, runExpo } from './expoCli';
@@ -28,7 +28,7 @@ function readProjectFile(fileName: string) {
 
 async function readManifest(sourceDirectory: string) {
   const manifestPath = path.resolve(projectDirectory, sourceDirectory, 'AndroidManifest.xml');
-  return (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest;
+  return (await XML.readXMLAsync({ path: manifestPath })).manifest;
 }
 
 /** Applies Gradle's merge rule to the linked libraries' manifests and the app's source sets. */

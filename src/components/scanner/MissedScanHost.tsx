@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { describeMissedScan } from './outcomeContent';
 import { MissedScanContext } from '../../contexts/MissedScanContext';
@@ -16,7 +17,9 @@ export function MissedScanHost({ children }: { children: ReactNode }): ReactElem
   const dismissDialog = (): void => setMissedScan(null);
   return (
     <MissedScanContext value={setMissedScan}>
-      {children}
+      <View aria-hidden={missedScan !== null} style={styles.screens}>
+        {children}
+      </View>
       {missedScan && (
         <PromptDialog
           title={missedScan.kind === 'saveFailed' ? SAVE_FAILED_MESSAGE : 'Clock Blocked'}
@@ -39,3 +42,7 @@ export function MissedScanHost({ children }: { children: ReactNode }): ReactElem
     </MissedScanContext>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

@@ -1,21 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { HomeLayout, type HomePageProps } from './HomeLayout';
-import { RacePanel } from '../../components/race/RacePanel';
-import { Callout } from '../../components/ui/Callout';
+import { RaceOverview } from '../../components/race/RaceOverview';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { OutlinedGroup } from '../../components/ui/OutlinedGroup';
 import { StatusPill } from '../../components/ui/StatusPill';
-import type { ActiveRace, Passage } from '../../domain/race';
 import { useClockState } from '../../hooks/useClockState';
 
 interface Props extends HomePageProps {
-  race: ActiveRace;
-  lastPassage: Passage | null;
   onFinish: () => void;
 }
 
-export function ActiveHome({ navigation, race, lastPassage, ...props }: Props): ReactElement {
+export function ActiveHome({ navigation, isCovered, onFinish }: Props): ReactElement {
   const { clockState, recheckClock } = useClockState();
 
   function openScanner(): void {
@@ -25,7 +21,7 @@ export function ActiveHome({ navigation, race, lastPassage, ...props }: Props): 
 
   return (
     <HomeLayout
-      isCovered={props.isCovered}
+      isCovered={isCovered}
       status={
         clockState.ok ? (
           <StatusPill label="Clock OK" icon="shield-checkmark" tone="success" />
@@ -35,15 +31,7 @@ export function ActiveHome({ navigation, race, lastPassage, ...props }: Props): 
       }
       mainAction={{ label: 'Scan control point', icon: 'scan-outline', onPress: openScanner }}
     >
-      <RacePanel race={race} lastPassage={lastPassage} />
-      {!lastPassage && (
-        <Callout
-          tone="info"
-          icon="flask-outline"
-          title="Try it before the start."
-          detail="Scan the Test code: it is never recorded."
-        />
-      )}
+      <RaceOverview />
       <OutlinedGroup>
         <MenuRow label="Passages" icon="list" onPress={() => navigation.navigate('Passages')} />
         <MenuRow
@@ -51,7 +39,7 @@ export function ActiveHome({ navigation, race, lastPassage, ...props }: Props): 
           icon="key-outline"
           onPress={() => navigation.navigate('PublicKey')}
         />
-        <MenuRow label="Finish race" icon="flag-outline" onPress={props.onFinish} />
+        <MenuRow label="Finish race" icon="flag-outline" onPress={onFinish} />
       </OutlinedGroup>
     </HomeLayout>
   );

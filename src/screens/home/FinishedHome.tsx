@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { HomeLayout, type HomePageProps } from './HomeLayout';
-import { RacePanel } from '../../components/race/RacePanel';
+import { RaceOverview } from '../../components/race/RaceOverview';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { OutlinedGroup } from '../../components/ui/OutlinedGroup';
 import { StatusPill } from '../../components/ui/StatusPill';
-import type { FinishedRace } from '../../domain/race';
 
-interface Props extends HomePageProps {
-  race: FinishedRace;
-}
-
-export function FinishedHome({ navigation, isCovered, race }: Props): ReactElement {
+export function FinishedHome({ navigation, isCovered }: HomePageProps): ReactElement {
   return (
     <HomeLayout
       isCovered={isCovered}
@@ -22,7 +17,7 @@ export function FinishedHome({ navigation, isCovered, race }: Props): ReactEleme
         onPress: () => navigation.navigate('Result'),
       }}
     >
-      <RacePanel race={race} lastPassage={null} />
+      <RaceOverview />
       <OutlinedGroup>
         <MenuRow label="Passages" icon="list" onPress={() => navigation.navigate('Passages')} />
         <MenuRow

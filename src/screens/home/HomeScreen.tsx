@@ -6,11 +6,11 @@ import { FinishedHome } from './FinishedHome';
 import { ClockNoticeDialog } from '../../components/race/ClockNoticeDialog';
 import { FinishDialog } from '../../components/race/FinishDialog';
 import { useClockNotice } from '../../hooks/useClockNotice';
-import { useRaceSnapshot } from '../../hooks/useRaceSnapshot';
+import { useRaceState } from '../../hooks/useRaceSnapshot';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const { race, lastPassage } = useRaceSnapshot();
+  const raceState = useRaceState();
   const { isNoticeOpen, dismissNotice } = useClockNotice();
   const [isFinishOpen, setIsFinishOpen] = useState(false);
   const pageProps = { navigation, isCovered: isNoticeOpen || isFinishOpen };
@@ -22,16 +22,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   return (
     <>
-      {!race && <EmptyHome {...pageProps} />}
-      {race?.state === 'active' && (
-        <ActiveHome
-          {...pageProps}
-          race={race}
-          lastPassage={lastPassage}
-          onFinish={() => setIsFinishOpen(true)}
-        />
+      {raceState === 'none' && <EmptyHome {...pageProps} />}
+      {raceState === 'active' && (
+        <ActiveHome {...pageProps} onFinish={() => setIsFinishOpen(true)} />
       )}
-      {race?.state === 'finished' && <FinishedHome {...pageProps} race={race} />}
+      {raceState === 'finished' && <FinishedHome {...pageProps} />}
       {isNoticeOpen && <ClockNoticeDialog onDismiss={dismissNotice} />}
       {isFinishOpen && (
         <FinishDialog onCancel={() => setIsFinishOpen(false)} onFinished={showResult} />

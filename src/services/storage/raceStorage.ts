@@ -13,7 +13,8 @@ const SELECT_PASSAGES = `
          boot_count AS bootCount
   FROM passage`;
 
-type Statement = [source: string, params: SqlValue[]];
+// A statement without parameters takes one native call instead of three.
+type Statement = string | [source: string, params: SqlValue[]];
 
 /** The app's SQL. Calls must not overlap, because a statement joins any open transaction. */
 export class RaceStorage {
@@ -79,7 +80,7 @@ export class RaceStorage {
          VALUES (?, ?, ?, ?, ?, ?)`,
         [seq, raceId, pcId, readAt, uptimeAt, bootCount],
       ],
-      ['UPDATE race SET passage_count = ?', [seq]],
+      'UPDATE race SET passage_count = passage_count + 1',
     );
   }
 
@@ -98,19 +99,22 @@ export class RaceStorage {
 
   deleteRace(): Promise<void> {
     return this.commitStatements(
-      ['DELETE FROM write_probe', []],
-      ['DELETE FROM passage', []],
-      ['DELETE FROM race', []],
+      'DELETE FROM write_probe',
+      'DELETE FROM passage',
+      'DELETE FROM race',
     );
   }
 
   dismissClockNotice(): Promise<void> {
-    return this.commitStatements(["INSERT OR IGNORE INTO dismissed_notice VALUES ('clock')", []]);
+    return this.commitStatements("INSERT OR IGNORE INTO dismissed_notice VALUES ('clock')");
   }
 
   private commitStatements(...statements: Statement[]): Promise<void> {
     return this.database.withTransactionAsync(async () => {
-      for (const [source, params] of statements) await this.database.runAsync(source, params);
+      for (const statement of statements) {
+        if (typeof statement === 'string') await this.database.execAsync(statement);
+        else await this.database.runAsync(...statement);
+      }
     });
   }
 }
