@@ -15,6 +15,10 @@ const FONTS = [
   path: `./node_modules/@expo-google-fonts/barlow/${style}/Barlow_${style}.ttf`,
 }));
 
+// Android would otherwise copy it to the cache at launch, which fails on a full disk.
+const ICON_FONT_PATH =
+  './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+
 const config: ExpoConfig = {
   name: 'Trailstamp',
   slug: 'trailstamp',
@@ -70,7 +74,12 @@ const config: ExpoConfig = {
     [
       'expo-font',
       {
-        android: { fonts: [{ fontFamily: 'Barlow', fontDefinitions: FONTS }] },
+        android: {
+          fonts: [
+            { fontFamily: 'Barlow', fontDefinitions: FONTS },
+            { fontFamily: 'ionicons', fontDefinitions: [{ weight: 400, path: ICON_FONT_PATH }] },
+          ],
+        },
         ios: { fonts: FONTS.map(({ path }) => path) },
       },
     ],

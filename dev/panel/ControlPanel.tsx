@@ -5,7 +5,7 @@ import { ClockSection } from './ClockSection';
 import { ScannerSection } from './ScannerSection';
 import { FlagToggle, Toggle } from './Toggle';
 import { SCENARIOS } from '../scenarios/scenarios';
-import { leaveAndReturn } from '../standIns/appState';
+import { simulateBackgroundCycle } from '../standIns/appState';
 
 export function ControlPanel(): ReactElement {
   const isLargeText = usePreviewState((state) => state.isLargeText);
@@ -36,7 +36,7 @@ export function ControlPanel(): ReactElement {
       <section>
         <h2>Phone</h2>
         <div className="row">
-          <button onClick={leaveAndReturn}>Leave the app and return</button>
+          <button onClick={simulateBackgroundCycle}>Leave the app and return</button>
           <button onClick={restartApp}>Restart the app</button>
           <FlagToggle label="Small phone" flag="isSmallPhone" />
           <Toggle label="Large text" isChecked={isLargeText} onChange={setLargeText} />

@@ -1,7 +1,7 @@
 const BACKGROUND_DURATION_MS = 300;
 
 /** react-native-web derives `AppState` from the page's visibility. */
-export function leaveAndReturn(): void {
+export function simulateBackgroundCycle(): void {
   Object.defineProperty(document, 'visibilityState', { configurable: true, value: 'hidden' });
   document.dispatchEvent(new Event('visibilitychange'));
   setTimeout(() => {

@@ -22,7 +22,8 @@ export function presentCode(text: string): void {
     return;
   }
   updatePreviewState({ presentedText: text });
-  for (let frameIndex = 0; frameIndex < FRAME_COUNT; frameIndex += 1) {
+  emitFrame(text);
+  for (let frameIndex = 1; frameIndex < FRAME_COUNT; frameIndex += 1) {
     setTimeout(emitFrame, frameIndex * FRAME_INTERVAL_MS, text);
   }
 }

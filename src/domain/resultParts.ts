@@ -25,10 +25,14 @@ export function splitResultPayload(payload: string): string[] {
   return slices.map((slice, index) => `##RES${index + 1}/${slices.length}**${slice}`);
 }
 
+/** Accepts trimmed text: a slice that was cut at the limit gets its trailing spaces back. */
 export function parseResultPart(text: string): ResultPart | null {
-  const [, partNumber, partCount, slice] = PART_PATTERN.exec(text) ?? [];
-  if (!slice || Number(partNumber) > Number(partCount)) return null;
-  return { partNumber: Number(partNumber), partCount: Number(partCount), slice };
+  const match = PART_PATTERN.exec(text);
+  if (!match) return null;
+  const [partNumber, partCount, slice = ''] = [Number(match[1]), Number(match[2]), match[3]];
+  if (partNumber > partCount) return null;
+  const isCutAtLimit = partNumber < partCount && !slice.includes(';');
+  return { partNumber, partCount, slice: isCutAtLimit ? slice.padEnd(MAX_SLICE_LENGTH) : slice };
 }
 
 /** Returns the payload, or null unless `parts` holds each part of one result once, in any order. */

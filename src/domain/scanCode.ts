@@ -19,6 +19,17 @@ const OUTPUT_PARSERS = [
   parseSignatureCode,
 ];
 
+export const TEST_CODE = buildControlPointCode('Test');
+
+/** The fields are not escaped: check the code with `parseScanCode` before printing it. */
+export function buildTeamCode({ teamId, teamName }: Team): string {
+  return `##${teamId}**${teamName}##`;
+}
+
+export function buildControlPointCode(pcId: string): string {
+  return `##PC**${pcId}##`;
+}
+
 export function parseScanCode(scannedText: string): ScanResult {
   const text = scannedText.trim();
   if (UNSTORABLE_CHARACTER.test(text)) return { kind: 'invalid' };

@@ -1,6 +1,6 @@
 export type RejectionReason = 'notTeamCode' | 'isTeamCode' | 'notControlPointCode';
 
-export interface Rejection {
+interface Rejection {
   /** Distinguishes consecutive rejections with the same reason. */
   id: number;
   reason: RejectionReason;

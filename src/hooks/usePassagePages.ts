@@ -9,7 +9,7 @@ interface PassagePages {
   /** Ordered by read time. Null until the first page has loaded. */
   passages: Passage[] | null;
   hasFailed: boolean;
-  loadMore: () => void;
+  loadNextPage: () => void;
   retryLoad: () => void;
 }
 
@@ -27,7 +27,7 @@ export function usePassagePages(): PassagePages {
     });
   }, [raceService, request, logError]);
 
-  function loadMore(): void {
+  function loadNextPage(): void {
     if (passages?.length === request.limit) setRequest({ limit: request.limit * 2 });
   }
 
@@ -36,5 +36,5 @@ export function usePassagePages(): PassagePages {
     setRequest({ ...request });
   }
 
-  return { passages, hasFailed, loadMore, retryLoad };
+  return { passages, hasFailed, loadNextPage, retryLoad };
 }

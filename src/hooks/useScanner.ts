@@ -29,6 +29,7 @@ export function useScanner<Result>(
   const [state, setState] = useState<ScannerState<Result>>(INITIAL_SCANNER_STATE);
   // Frames arrive faster than React renders, so the callback reads these refs.
   const stateRef = useRef(state);
+  const handledTextRef = useRef<string | null>(null);
   const onCodeRef = useRef(onCode);
   useLayoutEffect(() => {
     onCodeRef.current = onCode;
@@ -43,9 +44,14 @@ export function useScanner<Result>(
   const handleFrame = useCallback(
     (text: string) => {
       const sample = clock.readSample();
-      const isHandled = presentations.extendPresentation(text, sample.uptimeMs);
-      if (isHandled || stateRef.current.phase !== 'searching') return;
+      if (presentations.extendPresentation(text, sample.uptimeMs)) return;
+      if (stateRef.current.phase !== 'searching') {
+        // The handled code is back in view. It must not be read again when the scanner resumes.
+        if (text === handledTextRef.current) presentations.startPresentation(text, sample.uptimeMs);
+        return;
+      }
       presentations.startPresentation(text, sample.uptimeMs);
+      handledTextRef.current = text;
       onCodeRef.current(parseScanCode(text), sample);
     },
     [clock, presentations],

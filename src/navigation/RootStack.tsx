@@ -22,7 +22,12 @@ export function RootStack(): ReactElement {
   return (
     <NavigationContainer theme={{ ...DefaultTheme, dark, colors }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: animation.scale > 0 ? 'default' : 'none' }}
+        screenOptions={{
+          headerShown: false,
+          animation: animation.scale > 0 ? 'default' : 'none',
+          // On iOS 26 the back swipe starts anywhere by default: a stray drag would close the scanner.
+          fullScreenGestureEnabled: false,
+        }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="TeamScanner" component={TeamScannerScreen} />
@@ -30,12 +35,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="ClockBlocked" component={ClockBlockedScreen} />
         <Stack.Screen name="Passages" component={PassagesScreen} />
         <Stack.Screen name="PublicKey" component={PublicKeyScreen} />
-        {/* On iOS 26 the back swipe starts anywhere by default, which competes with the pager. */}
-        <Stack.Screen
-          name="Result"
-          component={ResultScreen}
-          options={{ fullScreenGestureEnabled: false }}
-        />
+        <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="NewRace" component={NewRaceScreen} />
       </Stack.Navigator>
     </NavigationContainer>

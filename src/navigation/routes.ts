@@ -7,7 +7,7 @@ export type RouteParams = {
   TeamScanner: undefined;
   ControlPointScanner: undefined;
   /** `refusedScan` is set if the clock check refused a read. */
-  ClockBlocked: { refusedScan?: MissedScan };
+  ClockBlocked: { refusedScan: MissedScan } | undefined;
   Passages: undefined;
   PublicKey: undefined;
   Result: undefined;

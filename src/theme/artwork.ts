@@ -12,7 +12,7 @@ export const LOGO_PATHS = {
 const RING_COUNT = 24;
 const POINTS_PER_RING = 64;
 const MAJOR_RING_INTERVAL = 4;
-const SUMMIT = { x: 290, y: 150 };
+const CONTOUR_CENTER = { x: 290, y: 150 };
 
 const ringPaths = Array.from({ length: RING_COUNT }, (_, index) => buildRingPath(index + 1));
 
@@ -31,8 +31,8 @@ function buildRingPath(ringNumber: number): string {
       0.08 * Math.sin(3 * angle + 4 - ringNumber * 0.12) +
       0.03 * Math.sin(5 * angle + ringNumber * 0.2);
     const distance = ringNumber * 17 * (1 + distortion);
-    const x = SUMMIT.x + distance * Math.cos(angle);
-    const y = SUMMIT.y + distance * Math.sin(angle) * 0.9;
+    const x = CONTOUR_CENTER.x + distance * Math.cos(angle);
+    const y = CONTOUR_CENTER.y + distance * Math.sin(angle) * 0.9;
     return `${x.toFixed(1)} ${y.toFixed(1)}`;
   });
   return `M${points.join('L')}Z`;

@@ -88,6 +88,21 @@ describe('the camera', () => {
     expect(app.camera.mountCount).toBe(2);
   });
 
+  test('counts as failed if it is not ready after 10 s', async () => {
+    await openScanner();
+    await advanceTime(10_000);
+
+    expect(screen.getByText('The camera did not start')).toBeVisible();
+  });
+
+  test('keeps running once it is ready', async () => {
+    const app = await openScanner();
+    act(() => app.camera.props.onReady());
+    await advanceTime(10_000);
+
+    expect(app.camera.props).not.toBeNull();
+  });
+
   test('suggests more distance after 5 s without a read', async () => {
     await openScanner();
     await advanceTime(5_000);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   advanceFrames,
@@ -42,6 +42,15 @@ test('going back from Clock Blocked does not reopen the scanner', async () => {
 
   expect(screen.getByText('Trailstamp')).toBeVisible();
   expect(app.camera.mountCount).toBe(1);
+});
+
+test('two quick taps on Home open one screen', async () => {
+  await launchActiveRace();
+  const buttons = [getButton('Scan control point'), getButton('Passages')];
+  await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+  await goBack();
+
+  expect(screen.getByText('Trailstamp')).toBeVisible();
 });
 
 test('going back from Result shows the finished Home', async () => {

@@ -31,6 +31,16 @@ test('Cancel ignores the code that is still in view', async () => {
   expect(screen.queryByText(/Register team/)).toBeNull();
 });
 
+test('Cancel ignores the code that came back into view while the dialog was open', async () => {
+  const app = await scanTeamCode();
+  await advanceTime(2_000);
+  await app.presentCode(TEAM_CODE);
+  await pressButton('Cancel');
+  await app.presentCode(TEAM_CODE);
+
+  expect(screen.queryByText(/Register team/)).toBeNull();
+});
+
 test('Cancel resumes scanning', async () => {
   const app = await scanTeamCode();
   await pressButton('Cancel');

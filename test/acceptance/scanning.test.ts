@@ -9,6 +9,7 @@ import {
   PC_02_CODE,
   pressButton,
   SAVE_FAILED,
+  setAppState,
   TEAM_CODE,
   TEST_CODE,
 } from '../support/appDriver';
@@ -194,6 +195,16 @@ describe('the Test code', () => {
     expect(screen.getByText('The camera reads codes')).toBeVisible();
     expect(screen.getByText('The clock check passes')).toBeVisible();
     expect(screen.getByText('This phone can save')).toBeVisible();
+  });
+
+  test('does not hide a control point after the phone was locked on its banner', async () => {
+    const app = await launchActiveRace();
+    await app.openScannerAndScan(TEST_CODE);
+    await setAppState('background');
+    await setAppState('active');
+    await app.presentCode(PC_01_CODE);
+
+    expect(await app.readPcIds()).toEqual(['PC 01']);
   });
 
   test('has its own haptic and announcement', async () => {

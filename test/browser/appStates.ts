@@ -136,6 +136,6 @@ export async function showAppState(page: Page, state: AppState, variant: Display
 /** Advances the paused clock until `task` settles, so that a slow machine cannot miss a banner. */
 async function runWithClock(page: Page, task: Promise<unknown>) {
   const hasSettled = task.then(() => true);
-  const waitBriefly = () => new Promise((resolve) => setTimeout(resolve, 100, false));
-  while (!(await Promise.race([hasSettled, waitBriefly()]))) await page.clock.runFor(100);
+  const waitForPollInterval = () => new Promise((resolve) => setTimeout(resolve, 100, false));
+  while (!(await Promise.race([hasSettled, waitForPollInterval()]))) await page.clock.runFor(100);
 }

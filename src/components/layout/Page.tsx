@@ -20,6 +20,7 @@ export function Page({ header, children, footer, isCovered }: Props): ReactEleme
   const insets = useSafeAreaInsets();
   return (
     <View
+      collapsable={false}
       aria-hidden={isCovered}
       style={[
         styles.fill,

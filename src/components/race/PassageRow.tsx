@@ -26,7 +26,7 @@ export const PassageRow = memo(function PassageRow(props: Props): ReactElement {
   const isLastOfDay = nextReadAt === undefined || formatDay(nextReadAt) !== day;
   const time = formatTime(passage.readAt);
   const split = previousReadAt === undefined ? null : formatSplit(previousReadAt, passage.readAt);
-  const trailStyle = { backgroundColor: palette.tones.success.background };
+  const connectorStyle = { backgroundColor: palette.tones.success.background };
 
   return (
     <View>
@@ -46,9 +46,9 @@ export const PassageRow = memo(function PassageRow(props: Props): ReactElement {
         ]}
       >
         <View style={styles.marker}>
-          <View style={[styles.trail, !isFirstOfDay && trailStyle]} />
+          <View style={[styles.connector, !isFirstOfDay && connectorStyle]} />
           <NumberDot value={passage.seq} size={36} />
-          <View style={[styles.trail, !isLastOfDay && trailStyle]} />
+          <View style={[styles.connector, !isLastOfDay && connectorStyle]} />
         </View>
         <View style={styles.details}>
           <AppText
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.card,
   },
   marker: { alignSelf: 'stretch', alignItems: 'center', minWidth: 42 },
-  trail: { flex: 1, width: 2 },
+  connector: { flex: 1, width: 2 },
   // The times wrap below an id that is too long to share their line.
   details: {
     flex: 1,

@@ -9,14 +9,14 @@ import { Page } from '../layout/Page';
 const FAILURE_MESSAGES = {
   failed:
     'Nothing has been deleted. Free some space on this phone, then try again. Do not uninstall Trailstamp: that would erase the race.',
-  tooNew:
+  newerSchema:
     'Nothing has been deleted. Your race was saved by a newer version of Trailstamp. Update the app, then try again.',
 };
 
 /** Renders its children only after the stored race has loaded. */
 export function RaceLoader({ children }: { children: ReactNode }): ReactNode {
   const { raceService, logError } = useServices();
-  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed' | 'tooNew'>('loading');
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed' | 'newerSchema'>('loading');
 
   useEffect(() => {
     if (status !== 'loading') return;
@@ -24,7 +24,7 @@ export function RaceLoader({ children }: { children: ReactNode }): ReactNode {
       () => setStatus('loaded'),
       (error: unknown) => {
         logError(error);
-        setStatus(error instanceof NewerSchemaError ? 'tooNew' : 'failed');
+        setStatus(error instanceof NewerSchemaError ? 'newerSchema' : 'failed');
       },
     );
   }, [status, raceService, logError]);

@@ -24,7 +24,6 @@ export function CodeTabs({ selectedTab, onSelect }: Props): ReactElement {
       {TABS.map(({ tab, label }) => (
         <TouchableRipple
           key={tab}
-          borderless
           role="tab"
           aria-label={label}
           aria-selected={tab === selectedTab}
@@ -58,6 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card - spacing.xs,
+    overflow: 'hidden',
   },
   selectedTab: { backgroundColor: codePalette.panel },
 });

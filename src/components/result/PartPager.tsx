@@ -50,7 +50,7 @@ export function PartPager({ parts }: { parts: string[] }): ReactElement {
         getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
         onScroll={handleScroll}
         renderItem={({ item, index }) => (
-          <View aria-hidden={index !== visibleIndex} style={{ width }}>
+          <View collapsable={false} aria-hidden={index !== visibleIndex} style={{ width }}>
             <QrCode
               label={`Result code, part ${index + 1} of ${parts.length}`}
               text={item}

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,7 @@ import { ScanHint } from './ScanHint';
 import { ScannerBar, TorchSwitch } from './ScannerControls';
 import { Viewfinder } from './Viewfinder';
 import { useServices } from '../../contexts/ServicesContext';
-import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useCameraStatus } from '../../hooks/useCameraStatus';
 import type { Scanner } from '../../hooks/useScanner';
 import { spacing } from '../../theme/metrics';
 import { darkPalette } from '../../theme/palettes';
@@ -22,29 +22,25 @@ export interface CameraSurfaceProps<Result> {
   isCovered?: boolean;
 }
 
-/** The camera with its overlays as siblings. The camera runs only while the screen is active. */
+/** The camera with its overlays as siblings. */
 export function CameraSurface<Result>(
   props: CameraSurfaceProps<Result> & { onMountError: (error: Error) => void },
 ): ReactElement {
   const { state, dispatch, handleFrame } = props.scanner;
   const { camera } = useServices();
   const insets = useSafeAreaInsets();
-  const isScreenActive = useIsScreenActive();
-  // On iOS, a torch that is on at mount may switch off. It is available once the camera is ready.
-  const [torch, setTorch] = useState<'unavailable' | 'off' | 'on'>('unavailable');
-  const handleReady = useCallback(() => setTorch((value) => (value === 'on' ? 'on' : 'off')), []);
-  if (!isScreenActive && torch !== 'unavailable') setTorch('unavailable');
+  const status = useCameraStatus(props.onMountError);
 
   const rejection = state.phase === 'searching' ? state.rejection : null;
   const isPaused = state.phase === 'paused';
   return (
-    <View aria-hidden={props.isCovered} style={styles.surface}>
+    <View collapsable={false} aria-hidden={props.isCovered} style={styles.surface}>
       <StatusBar style="light" />
-      {isScreenActive && (
+      {status.shouldMountCamera && (
         <camera.Preview
-          isTorchOn={torch === 'on'}
+          isTorchOn={status.isTorchOn}
           onScan={handleFrame}
-          onReady={handleReady}
+          onReady={status.handleReady}
           onMountError={props.onMountError}
         />
       )}
@@ -69,9 +65,9 @@ export function CameraSurface<Result>(
             props.banner
           ) : (
             <TorchSwitch
-              isOn={torch === 'on'}
-              isDisabled={torch === 'unavailable'}
-              onToggle={() => setTorch(torch === 'on' ? 'off' : 'on')}
+              isOn={status.isTorchOn}
+              isDisabled={!status.isReady}
+              onToggle={status.toggleTorch}
             />
           )}
         </View>

@@ -17,7 +17,8 @@ export function MissedScanHost({ children }: { children: ReactNode }): ReactElem
   const dismissDialog = (): void => setMissedScan(null);
   return (
     <MissedScanContext value={setMissedScan}>
-      <View aria-hidden={missedScan !== null} style={styles.screens}>
+      {/* If flattened, a change of `aria-hidden` would detach and reattach the native screens. */}
+      <View collapsable={false} aria-hidden={missedScan !== null} style={styles.screens}>
         {children}
       </View>
       {missedScan && (

@@ -12,12 +12,15 @@ import { Glyph } from '../ui/Glyph';
 
 const DURATION_MS = 3_000;
 
+// Android's decoder reports one code per frame, so a wrong code can hide the right one.
+const CONTROL_POINT_HINT = 'Keep only the control point code in view.';
+
 const MESSAGES: Record<RejectionReason, { title: string; detail: string }> = {
   notTeamCode: { title: 'Not a team code', detail: 'Use the code you were given at check-in.' },
-  isTeamCode: { title: 'This is a team code', detail: 'Scan the code at the control point.' },
+  isTeamCode: { title: 'This is a team code', detail: CONTROL_POINT_HINT },
   notControlPointCode: {
     title: 'Not a control point code',
-    detail: 'Scan the code at the control point.',
+    detail: CONTROL_POINT_HINT,
   },
 };
 

@@ -43,7 +43,7 @@ export function TorchSwitch({ isOn, isDisabled, onToggle }: TorchSwitchProps): R
         color={isOn ? darkPalette.background : darkPalette.text}
         isChecked={isOn}
         isDisabled={isDisabled}
-        style={[styles.control, isOn && styles.litControl]}
+        style={[styles.control, isOn && styles.checkedControl]}
         onPress={onToggle}
       />
       <AppText aria-hidden variant="label">
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     borderColor: fixedColors.cameraControlOutline,
     borderWidth: 1,
   },
-  litControl: { backgroundColor: darkPalette.text },
+  checkedControl: { backgroundColor: darkPalette.text },
   torch: { alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
   raisedTorch: { marginTop: spacing.xl, marginBottom: 2 * spacing.xl },
 });

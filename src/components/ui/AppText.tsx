@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { FONT_FAMILY, getMaxFontScale, typography, type TextVariant } from '../../theme/typography';
@@ -15,7 +15,12 @@ export function AppText({ variant = 'body', color, style, ...textProps }: Props)
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[styles.base, typography[variant], { color: color ?? palette.text }, style]}
+      style={[
+        styles.base,
+        typography[variant],
+        { color: color ?? palette.text, lineHeight: getLineHeight(variant) },
+        style,
+      ]}
       {...textProps}
     />
   );
@@ -31,6 +36,12 @@ export function StrongText(props: { color?: string; children: ReactNode }): Reac
   return (
     <Text style={[styles.strong, { color: props.color ?? palette.text }]}>{props.children}</Text>
   );
+}
+
+/** Android applies `maxFontSizeMultiplier` to the font size, but not to the line height. */
+function getLineHeight(variant: TextVariant): number {
+  const excessScale = Math.max(1, PixelRatio.getFontScale() / getMaxFontScale(variant));
+  return typography[variant].lineHeight / (Platform.OS === 'android' ? excessScale : 1);
 }
 
 const styles = StyleSheet.create({

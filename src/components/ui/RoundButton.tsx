@@ -23,7 +23,6 @@ export function RoundButton({ size = targetSize.minimum, ...props }: Props): Rea
   const { palette } = useAppTheme();
   return (
     <TouchableRipple
-      borderless
       role={props.isChecked === undefined ? 'button' : 'switch'}
       aria-label={props.label}
       aria-checked={props.isChecked}
@@ -42,6 +41,11 @@ export function RoundButton({ size = targetSize.minimum, ...props }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
   disabled: { opacity: 0.35 },
 });

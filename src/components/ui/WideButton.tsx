@@ -31,7 +31,6 @@ export function WideButton(props: Props): ReactElement {
 
   return (
     <TouchableRipple
-      borderless
       role="button"
       aria-label={label}
       aria-busy={isBusy}
@@ -70,6 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.card,
     borderWidth: 1.5,
+    overflow: 'hidden',
   },
   mainAction: { minHeight: targetSize.mainAction, gap: spacing.gap },
   label: { flexShrink: 1, textAlign: 'center' },

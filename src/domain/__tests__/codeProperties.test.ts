@@ -171,6 +171,14 @@ describe('arbitrary text', () => {
     ));
 });
 
+test('parts that a reader has trimmed join into the payload', async () => {
+  const payload = await buildPayload({ ...result, teamName: 'a   '.repeat(700) });
+  const texts = splitResultPayload(payload);
+
+  expect(texts[0]).toMatch(/ $/);
+  expect(joinResultParts(texts.map((text) => parseResultPart(text.trim())))).toBe(payload);
+});
+
 describe('joinResultParts returns null', () => {
   const parts = resultCodes[6].expected.parts.map(parseResultPart);
 

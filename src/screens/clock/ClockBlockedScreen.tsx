@@ -30,7 +30,7 @@ export function ClockBlockedScreen(props: ScreenProps<'ClockBlocked'>): ReactEle
   }, [clockState.ok, navigation]);
 
   if (clockState.ok) return null;
-  const { refusedScan } = route.params;
+  const refusedScan = route.params?.refusedScan;
   return (
     <BlockedPage
       clockState={clockState}
@@ -54,7 +54,7 @@ function BlockedPage({ clockState, refusal, onRecheck }: BlockedPageProps): Reac
   const cause = describeCause(clockState);
   useAnnouncement(`Clock Blocked. ${cause}. ${refusal ?? ''}`.trim());
 
-  function checkAgain(): void {
+  function handleRecheck(): void {
     setRecheckedAt(clock.readSample().wallTimeMs);
     onRecheck();
   }
@@ -65,7 +65,7 @@ function BlockedPage({ clockState, refusal, onRecheck }: BlockedPageProps): Reac
         <ErrorCallout message={`Still blocked at ${formatTime(recheckedAt)}`} />
       )}
       <SettingsButton label="Open date settings" openSettings={systemSettings.openDateSettings} />
-      <WideButton label="Check again" icon="refresh" onPress={checkAgain} />
+      <WideButton label="Check again" icon="refresh" onPress={handleRecheck} />
     </>
   );
   return (
@@ -85,9 +85,9 @@ function BlockedPage({ clockState, refusal, onRecheck }: BlockedPageProps): Reac
       >
         <ClockRemedy clockState={clockState} />
         {passageCount > 0 && (
-          <View style={styles.reassurance}>
+          <View style={styles.passageNotice}>
             <Glyph name="lock-closed-outline" color={palette.supportingText} size={20} />
-            <SupportingText variant="caption" style={styles.reassuranceText}>
+            <SupportingText variant="caption" style={styles.passageNoticeText}>
               Your {formatCount(passageCount, 'passage')} {passageCount === 1 ? 'is' : 'are'} safe.
             </SupportingText>
           </View>
@@ -106,6 +106,6 @@ function describeCause(clockState: ClockState): string {
 }
 
 const styles = StyleSheet.create({
-  reassurance: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  reassuranceText: { flex: 1 },
+  passageNotice: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  passageNoticeText: { flex: 1 },
 });

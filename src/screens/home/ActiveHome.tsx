@@ -11,12 +11,11 @@ interface Props extends HomePageProps {
   onFinish: () => void;
 }
 
-export function ActiveHome({ navigation, isCovered, onFinish }: Props): ReactElement {
+export function ActiveHome({ openScreen, isCovered, onFinish }: Props): ReactElement {
   const { clockState, recheckClock } = useClockState();
 
   function openScanner(): void {
-    if (recheckClock().ok) navigation.navigate('ControlPointScanner');
-    else navigation.navigate('ClockBlocked', {});
+    openScreen(recheckClock().ok ? 'ControlPointScanner' : 'ClockBlocked');
   }
 
   return (
@@ -33,11 +32,11 @@ export function ActiveHome({ navigation, isCovered, onFinish }: Props): ReactEle
     >
       <RaceOverview />
       <OutlinedGroup>
-        <MenuRow label="Passages" icon="list" onPress={() => navigation.navigate('Passages')} />
+        <MenuRow label="Passages" icon="list" onPress={() => openScreen('Passages')} />
         <MenuRow
           label="Verification code"
           icon="key-outline"
-          onPress={() => navigation.navigate('PublicKey')}
+          onPress={() => openScreen('PublicKey')}
         />
         <MenuRow label="Finish race" icon="flag-outline" onPress={onFinish} />
       </OutlinedGroup>

@@ -10,14 +10,14 @@ const RACE_STEPS = [
   'Show your result code at the finish',
 ];
 
-export function EmptyHome({ navigation, isCovered }: HomePageProps): ReactElement {
+export function EmptyHome({ openScreen, isCovered }: HomePageProps): ReactElement {
   return (
     <HomeLayout
       isCovered={isCovered}
       mainAction={{
         label: 'Scan team code',
         icon: 'scan-outline',
-        onPress: () => navigation.navigate('TeamScanner'),
+        onPress: () => openScreen('TeamScanner'),
       }}
     >
       <WelcomePanel />

@@ -6,7 +6,7 @@ import { MenuRow } from '../../components/ui/MenuRow';
 import { OutlinedGroup } from '../../components/ui/OutlinedGroup';
 import { StatusPill } from '../../components/ui/StatusPill';
 
-export function FinishedHome({ navigation, isCovered }: HomePageProps): ReactElement {
+export function FinishedHome({ openScreen, isCovered }: HomePageProps): ReactElement {
   return (
     <HomeLayout
       isCovered={isCovered}
@@ -14,17 +14,13 @@ export function FinishedHome({ navigation, isCovered }: HomePageProps): ReactEle
       mainAction={{
         label: 'Show result code',
         icon: 'qr-code',
-        onPress: () => navigation.navigate('Result'),
+        onPress: () => openScreen('Result'),
       }}
     >
       <RaceOverview />
       <OutlinedGroup>
-        <MenuRow label="Passages" icon="list" onPress={() => navigation.navigate('Passages')} />
-        <MenuRow
-          label="New race"
-          icon="add-circle-outline"
-          onPress={() => navigation.navigate('NewRace')}
-        />
+        <MenuRow label="Passages" icon="list" onPress={() => openScreen('Passages')} />
+        <MenuRow label="New race" icon="add-circle-outline" onPress={() => openScreen('NewRace')} />
       </OutlinedGroup>
     </HomeLayout>
   );

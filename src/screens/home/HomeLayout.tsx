@@ -6,12 +6,12 @@ import { Page } from '../../components/layout/Page';
 import type { GlyphName } from '../../components/ui/Glyph';
 import { WideButton } from '../../components/ui/WideButton';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RouteParams } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
 import { fixedColors } from '../../theme/palettes';
 
 export interface HomePageProps {
-  navigation: ScreenProps<'Home'>['navigation'];
+  openScreen: (name: keyof RouteParams) => void;
   isCovered: boolean;
 }
 

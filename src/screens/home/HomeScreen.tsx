@@ -7,24 +7,29 @@ import { ClockNoticeDialog } from '../../components/race/ClockNoticeDialog';
 import { FinishDialog } from '../../components/race/FinishDialog';
 import { useClockNotice } from '../../hooks/useClockNotice';
 import { useRaceState } from '../../hooks/useRaceSnapshot';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RouteParams, ScreenProps } from '../../navigation/routes';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const raceState = useRaceState();
   const { isNoticeOpen, dismissNotice } = useClockNotice();
   const [isFinishOpen, setIsFinishOpen] = useState(false);
-  const pageProps = { navigation, isCovered: isNoticeOpen || isFinishOpen };
+  const pageProps = { openScreen, isCovered: isNoticeOpen || isFinishOpen };
+
+  // A second tap during the transition must not stack another screen.
+  function openScreen(name: keyof RouteParams): void {
+    if (navigation.isFocused()) navigation.navigate(name);
+  }
 
   function showResult(): void {
     setIsFinishOpen(false);
-    navigation.navigate('Result');
+    openScreen('Result');
   }
 
   return (
     <>
       {raceState === 'none' && <EmptyHome {...pageProps} />}
       {raceState === 'active' && (
-        <ActiveHome {...pageProps} onFinish={() => setIsFinishOpen(true)} />
+        <ActiveHome {...pageProps} onFinish={() => setIsFinishOpen(navigation.isFocused())} />
       )}
       {raceState === 'finished' && <FinishedHome {...pageProps} />}
       {isNoticeOpen && <ClockNoticeDialog onDismiss={dismissNotice} />}

@@ -14,7 +14,7 @@ import { spacing } from '../../theme/metrics';
 
 export function PassagesScreen(): ReactElement {
   const passageCount = useRaceSnapshot().race?.passageCount ?? 0;
-  const { passages, hasFailed, loadMore, retryLoad } = usePassagePages();
+  const { passages, hasFailed, loadNextPage, retryLoad } = usePassagePages();
   const total = (
     <SupportingText variant="bodyMedium">{formatNumber(passageCount)} recorded</SupportingText>
   );
@@ -46,7 +46,7 @@ export function PassagesScreen(): ReactElement {
           data={passages}
           keyExtractor={({ seq }) => String(seq)}
           initialNumToRender={12}
-          onEndReached={loadMore}
+          onEndReached={loadNextPage}
           contentContainerStyle={styles.list}
           renderItem={({ item, index }) => (
             <PassageRow

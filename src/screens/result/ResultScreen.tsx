@@ -18,7 +18,11 @@ export function ResultScreen(): ReactElement | null {
     <CodePage title="Result code" race={race}>
       <CodeTabs selectedTab={selectedTab} onSelect={setSelectedTab} />
       {/* Hidden but mounted, so the visible part and the encoded codes survive a tab change. */}
-      <View aria-hidden={isVerification} style={isVerification && styles.hidden}>
+      <View
+        collapsable={false}
+        aria-hidden={isVerification}
+        style={isVerification && styles.hidden}
+      >
         <ResultCodes payload={race.resultPayload} />
       </View>
       {isVerification && (

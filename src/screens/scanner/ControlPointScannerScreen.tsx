@@ -9,6 +9,7 @@ import type { ClockSample } from '../../domain/clock';
 import type { ScanResult } from '../../domain/scanCode';
 import type { BannerOutcome, ScanOutcome } from '../../domain/scanOutcome';
 import { useClockState } from '../../hooks/useClockState';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useScanner } from '../../hooks/useScanner';
 import type { ScreenProps } from '../../navigation/routes';
 import { bannerColors } from '../../theme/palettes';
@@ -19,19 +20,27 @@ export function ControlPointScannerScreen({
   const { raceService, haptics, logError } = useServices();
   const reportMissedScan = use(MissedScanContext);
   const { clockState } = useClockState();
+  const isScreenActive = useIsScreenActive();
   const scanner = useScanner<BannerOutcome>(handleCode);
+  const { state, dispatch } = scanner;
+  const outcome = state.phase === 'paused' ? state.result : undefined;
+
+  // A Test banner left open on a locked phone would hide the first real control point.
+  useEffect(() => {
+    if (!isScreenActive && outcome?.kind === 'testPassed') dispatch({ type: 'resume' });
+  }, [isScreenActive, outcome, dispatch]);
 
   useEffect(() => {
-    if (!clockState.ok) navigation.replace('ClockBlocked', {});
+    if (!clockState.ok) navigation.replace('ClockBlocked');
   }, [clockState.ok, navigation]);
 
   function handleCode(code: ScanResult, sample: ClockSample): void {
     if (code.kind === 'team') {
-      scanner.dispatch({ type: 'reject', reason: 'isTeamCode' });
+      dispatch({ type: 'reject', reason: 'isTeamCode' });
     } else if (code.kind === 'invalid') {
-      scanner.dispatch({ type: 'reject', reason: 'notControlPointCode' });
+      dispatch({ type: 'reject', reason: 'notControlPointCode' });
     } else {
-      scanner.dispatch({ type: 'startSave' });
+      dispatch({ type: 'startSave' });
       void raceService.recordScan(code, sample).then(showOutcome);
     }
   }
@@ -46,7 +55,7 @@ export function ControlPointScannerScreen({
     } else if (isBlocked) {
       navigation.replace('ClockBlocked', { refusedScan: outcome });
     } else {
-      scanner.dispatch({ type: 'pause', result: outcome });
+      dispatch({ type: 'pause', result: outcome });
     }
   }
 
@@ -55,7 +64,6 @@ export function ControlPointScannerScreen({
   }
 
   if (!clockState.ok) return null;
-  const outcome = scanner.state.phase === 'paused' ? scanner.state.result : undefined;
   return (
     <ScannerView
       title="Scan control point"
@@ -65,7 +73,7 @@ export function ControlPointScannerScreen({
         outcome && (
           <OutcomeBanner
             outcome={outcome}
-            onScanAnother={() => scanner.dispatch({ type: 'resume' })}
+            onScanAnother={() => dispatch({ type: 'resume' })}
             onRetry={scanner.retryScan}
             onDone={closeScanner}
           />

@@ -33,7 +33,7 @@ const anyCommand = fc.oneof(
   defineCommand(4, 'restart'),
   defineCommand(5, 'failWrite'),
   defineCommand(2, 'finish'),
-  defineCommand(4, 'newRace'),
+  defineCommand(4, 'deleteRace'),
   defineCommand(6, 'register'),
 );
 
@@ -68,7 +68,7 @@ class RaceModel {
     return isSuccess;
   }
 
-  transition(from: RaceModel['state'], to: RaceModel['state']) {
+  applyTransition(from: RaceModel['state'], to: RaceModel['state']) {
     if (this.state !== from || !this.attemptWrite()) return false;
     this.state = to;
     return true;
@@ -125,17 +125,17 @@ export async function runRace(commands) {
       race.disk.failNextCommit();
     },
     register() {
-      if (model.transition('none', 'active')) {
+      if (model.applyTransition('none', 'active')) {
         model.baselineOffsetMs = clock.state.autoTime ? clock.state.offsetMs : null;
       }
       return race.registerTeam().catch(ignoreFailure);
     },
     finish() {
-      model.transition('active', 'finished');
+      model.applyTransition('active', 'finished');
       return race.finishRace().catch(ignoreFailure);
     },
-    newRace() {
-      if (model.transition('finished', 'none')) model.passages = [];
+    deleteRace() {
+      if (model.applyTransition('finished', 'none')) model.passages = [];
       return race.service.deleteRace().catch(ignoreFailure);
     },
   };

@@ -24,18 +24,18 @@ function assertEachStep(assertStep) {
   return fc.assert(property, RUN_OPTIONS);
 }
 
-function toPassages(rows) {
+function convertPassageRows(rows) {
   return rows.map((row) => ({ pcId: row.pc_id, readAt: row.read_at }));
 }
 
 test('the races reach every scan outcome and every race state', async () => {
-  const reached = new Set();
+  const coveredKinds = new Set();
   await assertEachStep(({ scans, expected }) => {
-    reached.add(expected.state);
-    scans.forEach(({ outcome }) => reached.add(outcome.kind));
+    coveredKinds.add(expected.state);
+    scans.forEach(({ outcome }) => coveredKinds.add(outcome.kind));
   });
 
-  expect([...reached].sort().join(' ')).toBe(
+  expect([...coveredKinds].sort().join(' ')).toBe(
     'active clockBlocked duplicate finished none raceInactive recorded saveFailed testPassed',
   );
 });
@@ -49,17 +49,20 @@ test('the stored state and passages equal the model', () =>
   assertEachStep(({ after, expected }) => {
     const state = after.race[0]?.state ?? 'none';
 
-    expect({ state, passages: toPassages(after.passage) }).toEqual(expected);
+    expect({ state, passages: convertPassageRows(after.passage) }).toEqual(expected);
   }));
 
 test('each passage announced as recorded is stored exactly once, and nothing else is', () =>
   assertEachStep(({ command, scans, before, after }) => {
-    if (command.type === 'newRace') return;
+    if (command.type === 'deleteRace') return;
     const announced = scans
       .filter(({ outcome }) => outcome.kind === 'recorded')
       .map(({ outcome: { passage } }) => ({ pcId: passage.pcId, readAt: passage.readAt }));
 
-    expect(toPassages(after.passage)).toEqual([...toPassages(before.passage), ...announced]);
+    expect(convertPassageRows(after.passage)).toEqual([
+      ...convertPassageRows(before.passage),
+      ...announced,
+    ]);
   }));
 
 test('seq runs from 1 to the counter', () =>
@@ -86,7 +89,7 @@ test('Test reads leave the race and its passages unchanged', () =>
 test('only New race changes a finished race', () =>
   assertEachStep(({ command, before, after }) => {
     const wasFinished = before.race[0]?.state === 'finished';
-    if (wasFinished && command.type !== 'newRace') expect(after).toEqual(before);
+    if (wasFinished && command.type !== 'deleteRace') expect(after).toEqual(before);
   }));
 
 test('the result decodes to the stored passages', () =>
@@ -94,6 +97,6 @@ test('the result decodes to the stored passages', () =>
     if (after.race[0]?.state !== 'finished') return;
 
     expect(parseResultPayload(after.race[0].result_payload).passages).toEqual(
-      toPassages(after.passage),
+      convertPassageRows(after.passage),
     );
   }));

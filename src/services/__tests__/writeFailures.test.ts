@@ -3,10 +3,10 @@ import { RaceFixture, START_TIME } from '../../../test/support/raceFixture';
 interface Write {
   prepare: (race: RaceFixture) => Promise<unknown>;
   /** Resolves to true if the operation reported success. */
-  attempt: (race: RaceFixture) => Promise<boolean>;
+  attemptWrite: (race: RaceFixture) => Promise<boolean>;
 }
 
-const toSuccess = (operation: Promise<void>) =>
+const convertToSuccessFlag = (operation: Promise<void>) =>
   operation.then(
     () => true,
     () => false,
@@ -15,31 +15,31 @@ const toSuccess = (operation: Promise<void>) =>
 const WRITES: Record<string, Write> = {
   'schema creation': {
     prepare: async () => undefined,
-    attempt: (race) => toSuccess(race.service.loadRace()),
+    attemptWrite: (race) => convertToSuccessFlag(race.service.loadRace()),
   },
   registration: {
     prepare: (race) => race.service.loadRace(),
-    attempt: (race) => toSuccess(race.registerTeam()),
+    attemptWrite: (race) => convertToSuccessFlag(race.registerTeam()),
   },
   passage: {
     prepare: (race) => race.startRace(2),
-    attempt: async (race) => (await race.scanControlPoint('PC 03')).kind === 'recorded',
+    attemptWrite: async (race) => (await race.scanControlPoint('PC 03')).kind === 'recorded',
   },
   'Test read': {
     prepare: (race) => race.startRace(2),
-    attempt: async (race) => (await race.scanTestCode()).kind === 'testPassed',
+    attemptWrite: async (race) => (await race.scanTestCode()).kind === 'testPassed',
   },
   finish: {
     prepare: (race) => race.startRace(2),
-    attempt: (race) => toSuccess(race.finishRace()),
+    attemptWrite: (race) => convertToSuccessFlag(race.finishRace()),
   },
   'New race': {
     prepare: (race) => race.startRace(2).then(() => race.finishRace()),
-    attempt: (race) => toSuccess(race.service.deleteRace()),
+    attemptWrite: (race) => convertToSuccessFlag(race.service.deleteRace()),
   },
   'notice dismissal': {
     prepare: (race) => race.service.loadRace(),
-    attempt: (race) => toSuccess(race.service.dismissClockNotice()),
+    attemptWrite: (race) => convertToSuccessFlag(race.service.dismissClockNotice()),
   },
 };
 
@@ -68,8 +68,9 @@ async function* failEachStatement(write: Write, shouldRollbackFail: boolean) {
       else if (source !== 'ROLLBACK' || !shouldRollbackFail) return;
       throw new Error(`Injected error in ${source}`);
     };
-    const isSuccess = await write.attempt(race);
-    if (statementIndex <= failingIndex) throw new Error('The write has no COMMIT');
+    const isSuccess = await write.attemptWrite(race);
+    if (statementIndex <= failingIndex)
+      throw new Error(`Expected a COMMIT, but the write ended after ${statementIndex} statements`);
     race.disk.beforeStatement = () => undefined;
     yield { race, before, isSuccess };
   }
@@ -95,7 +96,7 @@ describe.each(Object.entries(WRITES))('%s', (_, write) => {
 
     test('works on the next attempt', async () => {
       for await (const { race } of failEachStatement(write, shouldRollbackFail)) {
-        expect(await write.attempt(race)).toBe(true);
+        expect(await write.attemptWrite(race)).toBe(true);
       }
     });
   });

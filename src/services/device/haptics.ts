@@ -16,19 +16,21 @@ const PLAY_HAPTIC: Record<HapticPattern, () => Promise<void>> = {
   tick: () => impactAsync(ImpactFeedbackStyle.Light),
 };
 
-// iOS disables haptics while the camera runs and in Low Power Mode, so it also vibrates.
-// Each number is the delay in milliseconds before a pulse of fixed length.
-const IOS_PULSE_DELAYS: Partial<Record<HapticPattern, number[]>> = {
-  success: [0],
-  info: [0, 1000],
-  warning: [0, 500],
-  error: [0, 500, 500],
+// A scan outcome also vibrates: iOS disables haptics while the camera runs, and Android's are
+// faint and nearly alike. Android alternates pause and pulse durations in milliseconds. iOS takes
+// the delay before each pulse, whose length is fixed.
+const VIBRATIONS: Partial<Record<HapticPattern, { android: number[]; ios: number[] }>> = {
+  success: { android: [0, 400], ios: [0] },
+  info: { android: [0, 100, 500, 100], ios: [0, 1000] },
+  warning: { android: [0, 150, 100, 150], ios: [0, 500] },
+  error: { android: [0, 300, 120, 300, 120, 300], ios: [0, 500, 500] },
 };
 
 export const deviceHaptics: HapticsService = {
-  playPattern(pattern) {
-    const pulseDelays = IOS_PULSE_DELAYS[pattern];
-    if (Platform.OS === 'ios' && pulseDelays) Vibration.vibrate(pulseDelays);
-    return PLAY_HAPTIC[pattern]();
+  async playPattern(pattern) {
+    // On Android, the later of the two replaces the earlier.
+    await PLAY_HAPTIC[pattern]();
+    const vibration = VIBRATIONS[pattern];
+    if (vibration) Vibration.vibrate(Platform.OS === 'ios' ? vibration.ios : vibration.android);
   },
 };
