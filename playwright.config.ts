@@ -21,7 +21,7 @@ export default defineConfig({
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
   ],
   webServer: {
-    command: 'npm run serve:preview',
+    command: 'npm run organizer && npm run serve:preview',
     url: PREVIEW_URL,
     timeout: 300_000,
   },

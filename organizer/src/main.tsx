@@ -1,0 +1,24 @@
+import '@fontsource/barlow/400.css';
+import '@fontsource/barlow/600.css';
+import '@fontsource/barlow/700.css';
+import { createRoot } from 'react-dom/client';
+
+import { OrganizerPage } from './OrganizerPage';
+import { loadRecords } from './storage/organizerDatabase';
+import './styles/base.css';
+import './styles/printSetup.css';
+import './styles/results.css';
+import './styles/sheets.css';
+import { applyThemeVariables } from './styles/themeVariables';
+import { StorageFailureView } from './views/StorageFailureView';
+
+applyThemeVariables(document.documentElement);
+const root = createRoot(document.getElementById('root') as HTMLElement);
+
+loadRecords().then(
+  (records) => root.render(<OrganizerPage initialRecords={records} />),
+  (error: unknown) => {
+    console.error(error);
+    root.render(<StorageFailureView />);
+  },
+);

@@ -1,0 +1,12 @@
+import type { RaceEvent } from './raceEvent';
+
+export type ReadOutcome =
+  | { kind: 'accepted' | 'repeated' | 'checkInClosed' | 'signatureIgnored'; teamId: string }
+  | { kind: 'partsMissing'; partCount: number; hasReplacedParts: boolean }
+  | { kind: 'rescanNeeded' | 'signatureUnpaired' | 'raceCode' | 'unreadable' | 'notStored' };
+
+export interface Reading {
+  /** The same object as before if the read changed nothing. */
+  event: RaceEvent;
+  outcome: ReadOutcome;
+}

@@ -1,0 +1,52 @@
+import { EventIndex } from './eventIndex';
+import type { RaceEvent, StoredResult } from './raceEvent';
+import type { Reading, ReadOutcome } from './readOutcome';
+import { computeSha256 } from './sha256';
+import { verifyResult } from '../../../src/domain/resultVerification';
+import type { SignatureCode } from '../../../src/domain/verificationCodes';
+
+/** Stores the code even if it pairs with nothing, because its result may follow. */
+export async function readSignature(event: RaceEvent, signature: SignatureCode): Promise<Reading> {
+  if (event.signatures.some((stored) => isSameCode(stored, signature))) {
+    return { event, outcome: findOutcome(event, signature, 'repeated') };
+  }
+  const results = await Promise.all(
+    event.results.map((result) =>
+      result.checksum === signature.checksum ? attachSignature(result, signature) : result,
+    ),
+  );
+  const updatedEvent = { ...event, results, signatures: [...event.signatures, signature] };
+  return { event: updatedEvent, outcome: findOutcome(updatedEvent, signature, 'accepted') };
+}
+
+/** Adds `signature` to the result's `validSignatures` if it verifies. */
+export async function attachSignature(
+  result: StoredResult,
+  signature: SignatureCode,
+): Promise<StoredResult> {
+  const isValid = await verifyResult(result.payload, signature, computeSha256);
+  return isValid ? { ...result, validSignatures: [...result.validSignatures, signature] } : result;
+}
+
+function findOutcome(
+  event: RaceEvent,
+  signature: SignatureCode,
+  kind: 'accepted' | 'repeated',
+): ReadOutcome {
+  const index = new EventIndex(event);
+  const pairedResults = event.results.filter((result) =>
+    isSameCode(index.getVerdict(result).signature, signature),
+  );
+  const paired =
+    pairedResults.find((result) => result.validSignatures.length > 0) ?? pairedResults[0];
+  if (paired) return { kind, teamId: paired.teamId };
+
+  const outranked = event.results.find((result) => result.checksum === signature.checksum);
+  return outranked
+    ? { kind: 'signatureIgnored', teamId: outranked.teamId }
+    : { kind: 'signatureUnpaired' };
+}
+
+function isSameCode(left: SignatureCode | undefined, right: SignatureCode): boolean {
+  return left?.signature === right.signature && JSON.stringify(left) === JSON.stringify(right);
+}
