@@ -23,7 +23,7 @@ export interface StoredResult extends Candidate {
 }
 
 /** A joined result that failed verification. */
-export interface DiscardedResult extends Pick<StoredResult, 'teamId' | 'payload' | 'parts'> {
+interface DiscardedResult extends Pick<StoredResult, 'teamId' | 'payload' | 'parts'> {
   /** True once another result's part has been read since, so a rescan may be mixed again. */
   isRescanInterrupted: boolean;
 }

@@ -1,30 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { fixedColors } from '../../theme/palettes';
-import { StrongText, SupportingText } from '../ui/AppText';
-import { GlyphTile } from '../ui/GlyphTile';
-import { PromptDialog } from '../ui/PromptDialog';
-import { WideButton } from '../ui/WideButton';
+import { StrongText } from '../ui/AppText';
+import { NoticeDialog } from '../ui/NoticeDialog';
 
 export function ClockNoticeDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   return (
-    <PromptDialog
+    <NoticeDialog
       title="Keep the time automatic"
-      illustration={<GlyphTile icon="time-outline" tone="info" />}
+      icon="time-outline"
+      tone="info"
       onDismiss={onDismiss}
-      buttons={[
-        <WideButton
-          key="dismiss"
-          label="Got it"
-          colors={fixedColors.primary}
-          onPress={onDismiss}
-        />,
-      ]}
     >
-      <SupportingText>
-        In Settings › General › Date & Time, turn on <StrongText>Set Automatically</StrongText>. If
-        the time changes during the race, recording is blocked.
-      </SupportingText>
-    </PromptDialog>
+      In Settings › General › Date & Time, turn on <StrongText>Set Automatically</StrongText>. If
+      the time changes during the race, recording is blocked.
+    </NoticeDialog>
   );
 }
