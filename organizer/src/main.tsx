@@ -4,7 +4,7 @@ import '@fontsource/barlow/700.css';
 import { createRoot } from 'react-dom/client';
 
 import { OrganizerPage } from './OrganizerPage';
-import { loadRecords } from './storage/organizerDatabase';
+import { readRecord } from './storage/organizerDatabase';
 import './styles/base.css';
 import './styles/printSetup.css';
 import './styles/results.css';
@@ -15,8 +15,8 @@ import { StorageFailureView } from './views/StorageFailureView';
 applyThemeVariables(document.documentElement);
 const root = createRoot(document.getElementById('root') as HTMLElement);
 
-loadRecords().then(
-  (records) => root.render(<OrganizerPage initialRecords={records} />),
+Promise.all([readRecord('event'), readRecord('printSetup')]).then(
+  ([event, printSetup]) => root.render(<OrganizerPage initialRecords={{ event, printSetup }} />),
   (error: unknown) => {
     console.error(error);
     root.render(<StorageFailureView />);

@@ -46,6 +46,26 @@ test("a second tab does not overwrite the first tab's reads", async ({ page, con
   await expect(secondTab.getRow('001')).toContainText('Verified');
 });
 
+test("a second tab shows the first tab's lists", async ({ page, context }) => {
+  const secondTab = await Organizer.open(await context.newPage());
+  await secondTab.pressButton('Print codes');
+  await (await Organizer.open(page)).enterLists('', 'PC 07');
+
+  await expect(secondTab.page.getByLabel('Control points', { exact: true })).toHaveValue('PC 07');
+});
+
+test('a verification code that was read first is listed after a reload', async ({ page }) => {
+  const organizer = await Organizer.open(page);
+  const { key, signature } = await buildTeamCodes();
+  await organizer.enterCodes(key, signature);
+  await organizer.expectNotice('Now scan the result code');
+  await page.reload();
+
+  await expect(page.getByRole('region', { name: 'Still needed' })).toContainText(
+    'Team 001: result code',
+  );
+});
+
 test('a read that cannot be stored is reported and adds no row', async ({ page }) => {
   const organizer = await Organizer.open(page);
   await page.getByLabel('QR text').waitFor();

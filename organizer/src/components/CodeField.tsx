@@ -5,10 +5,12 @@ export function CodeField({ onCode }: { onCode: (text: string) => void }): React
   const [text, setText] = useState('');
   const inputRef = useRef<HTMLInputElement>(null);
 
-  // Every code starts with "#". Without this, a USB scanner would press the last clicked button.
+  // Every code starts with "#". Without this, the text would miss the field, and its Enter would
+  // press the last clicked button.
   useEffect(() => {
-    const focusField = ({ key }: KeyboardEvent): void => {
-      if (key === '#') inputRef.current?.focus();
+    const focusField = ({ key, ctrlKey, metaKey }: KeyboardEvent): void => {
+      const isPaste = key === 'v' && (ctrlKey || metaKey);
+      if (key === '#' || isPaste) inputRef.current?.focus();
     };
     window.addEventListener('keydown', focusField);
     return () => window.removeEventListener('keydown', focusField);

@@ -84,7 +84,7 @@ function Sign({ heading, code, name, suffix, instruction }: SignProps): ReactEle
   );
 }
 
-// Level Q survives mud or rain on a quarter of the code.
+// Level Q recovers up to 25% of the codewords of a damaged print.
 function PrintedCode({ text }: { text: string }): ReactElement {
   return <QRCodeSVG value={text} level="Q" marginSize={4} aria-label={text} />;
 }

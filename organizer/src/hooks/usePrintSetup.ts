@@ -1,10 +1,10 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { parseControlPointList, type ControlPoint } from '../print/controlPointList';
 import type { ParsedList } from '../print/pastedList';
 import type { PrintSetup } from '../print/printSetup';
 import { parseTeamList, type TeamList } from '../print/teamList';
-import { updateRecord } from '../storage/organizerDatabase';
+import { updateRecord, watchRecord } from '../storage/organizerDatabase';
 
 export interface PrintSetupControl {
   setup: PrintSetup;
@@ -17,6 +17,7 @@ export interface PrintSetupControl {
 export function usePrintSetup(initialSetup: PrintSetup): PrintSetupControl {
   const [setup, setSetup] = useState(initialSetup);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  useEffect(() => watchRecord('printSetup', setSetup), []);
   // Deferred, so that typing stays responsive in a list of 5,000 rows.
   const { teamsText, controlPointsText, hasSuffixes, suffixSecret } = useDeferredValue(setup);
   const teams = useMemo(() => parseTeamList(teamsText), [teamsText]);

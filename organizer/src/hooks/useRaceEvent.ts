@@ -1,9 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { RaceEvent } from '../results/raceEvent';
 import { readCode } from '../results/readCode';
 import type { ReadOutcome } from '../results/readOutcome';
-import { updateRecord } from '../storage/organizerDatabase';
+import { updateRecord, watchRecord } from '../storage/organizerDatabase';
 
 export type ApplyEventChange = (change: (event: RaceEvent) => RaceEvent) => void;
 
@@ -19,6 +19,7 @@ export interface RaceEventControl {
 export function useRaceEvent(initialEvent: RaceEvent): RaceEventControl {
   const [event, setEvent] = useState(initialEvent);
   const [outcome, setOutcome] = useState<ReadOutcome | null>(null);
+  useEffect(() => watchRecord('event', setEvent), []);
 
   const storeChange = useCallback(
     async (change: (event: RaceEvent) => Promise<{ event: RaceEvent; outcome?: ReadOutcome }>) => {

@@ -2,7 +2,7 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { parseLines, splitLines, type ParsedList } from './pastedList';
+import { parseLines, splitLines, type ParsedLine, type ParsedList } from './pastedList';
 import { buildControlPointCode, parseScanCode } from '../../../src/domain/scanCode';
 
 export interface ControlPoint {
@@ -22,8 +22,8 @@ export function parseControlPointList(
   pastedText: string,
   suffixSecret: string | null,
 ): ParsedList<ControlPoint> {
-  return parseLines<ControlPoint>(splitLines(pastedText), (text) => {
-    const name = text.trim();
+  return parseLines(splitLines(pastedText), ({ text }): ParsedLine<ControlPoint> => {
+    const name = removeCsvSyntax(text);
     const scan = parseScanCode(buildControlPointCode(name));
     if (name.includes('\t'))
       return { cause: 'found several columns. Keep one control point per line.' };
@@ -38,6 +38,12 @@ export function parseControlPointList(
     const pcId = suffix ? `${name} ${suffix}` : name;
     return { id: name, code: buildControlPointCode(pcId), item: { name, suffix, pcId } };
   });
+}
+
+/** A column that was saved as CSV can have trailing separators, and quotes around its cells. */
+function removeCsvSyntax(text: string): string {
+  const cell = text.replace(/[\s,;]+$/, '').trim();
+  return /^"([^"]|"")*"$/.test(cell) ? cell.slice(1, -1).replaceAll('""', '"').trim() : cell;
 }
 
 function deriveSuffix(name: string, suffixSecret: string): string {

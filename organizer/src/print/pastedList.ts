@@ -18,19 +18,21 @@ export interface ParsedList<Item> {
 /** A row to print, or the cause of its refusal. */
 export type ParsedLine<Item> = { id: string; code: string; item: Item } | { cause: string };
 
-/** The lines that are not blank, in NFC so that equal ids compare as equal. */
+/** The lines that are not blank, normalized so that ids which look equal compare as equal. */
 export function splitLines(pastedText: string): PastedLine[] {
   return pastedText
     .normalize('NFC')
+    .replace(/[\u200B\uFEFF]/g, '')
+    .replace(/[ \u00A0]+/g, ' ')
     .split(/\r\n|\r|\n/)
     .map((text, index) => ({ lineNumber: index + 1, text }))
     .filter(({ text }) => /[^\s,;"]/.test(text));
 }
 
 /** Applies `parseLine` and the rules that both lists share: row limit, code length, unique ids. */
-export function parseLines<Item>(
-  lines: PastedLine[],
-  parseLine: (text: string) => ParsedLine<Item>,
+export function parseLines<Line extends PastedLine, Item>(
+  lines: Line[],
+  parseLine: (line: Line) => ParsedLine<Item>,
 ): ParsedList<Item> {
   if (lines.length > MAX_ROW_COUNT) {
     const error = `This list has ${formatNumber(lines.length)} rows. The limit is ${formatNumber(MAX_ROW_COUNT)}.`;
@@ -38,8 +40,9 @@ export function parseLines<Item>(
   }
   const list: ParsedList<Item> = { items: [], errors: [] };
   const lineNumberById = new Map<string, number>();
-  for (const { lineNumber, text } of lines) {
-    const line = parseLine(text);
+  for (const pastedLine of lines) {
+    const { lineNumber } = pastedLine;
+    const line = parseLine(pastedLine);
     const refuseLine = (cause: string): number => list.errors.push(`Line ${lineNumber}: ${cause}`);
     if ('cause' in line) {
       refuseLine(line.cause);

@@ -12,16 +12,17 @@ const COLUMNS = [
   'status',
   'warnings',
   'result_number',
+  'result_status',
   'finished_at',
   'seq',
   'control_point',
   'read_at',
-  'split_seconds',
+  'split_ms',
 ];
 // Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
 const BYTE_ORDER_MARK = '\uFEFF';
 // Where the list separator is a semicolon, Excel also starts a cell after one, or after a newline.
-const FORMULA_START = /(^|[;\r\n])(?=\s*[=+\-@])/g;
+const FORMULA_START = /(^|[;\r\n])(?=[\s"]*[=+\-@])/g;
 
 /** One row per passage. A team with no passages has one row, and an open conflict has all its results. */
 export function buildCsv(rows: TeamRow[]): string {
@@ -44,13 +45,14 @@ function listTeamRecords(row: TeamRow): Cell[][] {
     const resultCells = [
       ...buildTeamCells(result),
       row.results.indexOf(result) + 1,
+      STATUSES[result.status].label,
       formatIsoTime(result.finishedAt),
     ];
     if (result.passages.length === 0) return [resultCells];
     return result.passages.map(({ pcId, readAt }, index) => {
       const previous = result.passages[index - 1];
-      const splitSeconds = previous ? (readAt - previous.readAt) / 1000 : '';
-      return [...resultCells, index + 1, pcId, formatIsoTime(readAt), splitSeconds];
+      const splitMs = previous ? readAt - previous.readAt : '';
+      return [...resultCells, index + 1, pcId, formatIsoTime(readAt), splitMs];
     });
   });
 }

@@ -8,7 +8,7 @@ import type { SignatureCode } from '../../../src/domain/verificationCodes';
 
 export interface Verdict {
   status: 'verified' | 'checksumMatches' | 'differentPhone' | 'altered' | 'needsSignature';
-  /** The `SIG` code that the status rests on. */
+  /** The `SIG` code that the status is derived from. */
   signature?: SignatureCode;
 }
 
@@ -41,7 +41,7 @@ export class EventIndex {
     return this.resultsByTeam.get(teamId) ?? [];
   }
 
-  /** Pairs by checksum, else by check-in key. A valid code outranks an invalid one. */
+  /** Pairs by checksum, else by check-in key. A valid code takes precedence over an invalid one. */
   getVerdict({ teamId, checksum, validSignatures }: StoredResult): Verdict {
     const keys = this.listKeys(teamId);
     const effectiveKey = getEffectiveCandidate(keys);

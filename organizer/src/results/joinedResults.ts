@@ -1,86 +1,82 @@
 import { EventIndex } from './eventIndex';
-import {
-  clearChoice,
-  discardPendingParts,
-  includesPart,
-  type RaceEvent,
-  type StoredResult,
-} from './raceEvent';
+import { discardPendingParts, includesPart, type RaceEvent, type StoredResult } from './raceEvent';
 
 interface Resolution {
   event: RaceEvent;
   discardedTeamIds: string[];
 }
 
+type Decision = 'finalize' | 'discard' | 'remove';
+
 /**
- * Finalizes or discards each joined result that a `SIG` code has paired with.
+ * Decides each joined result that the codes on file can decide.
  *
  * Only a first part names its team, so a failure can be a mix of two teams' parts. A failed
- * result is kept, as "Altered", only when an uninterrupted rescan gives the same payload again.
+ * result is discarded, and becomes "Altered" only when rescans give the same payload again.
  */
-export function resolveJoinedResults(event: RaceEvent): Resolution {
+export function resolveJoinedResults(
+  event: RaceEvent,
+  discardedTeamIds: string[] = [],
+): Resolution {
   const index = new EventIndex(event);
-  const discardedTeamIds: string[] = [];
-  let resolvedEvent = event;
-
   for (const result of event.results.filter(({ parts }) => parts.length > 0)) {
-    const { status, signature } = index.getVerdict(result);
-    if (status === 'needsSignature') continue;
-    const isFailureConfirmed = !result.isProvisional || isCleanRescan(event, result);
-    const shouldDiscard =
-      status === 'altered' &&
-      (!isFailureConfirmed || isProvenMix(event, result, signature?.publicKey));
-
-    if (shouldDiscard) {
-      resolvedEvent = discardResult(resolvedEvent, result);
-      discardedTeamIds.push(result.teamId);
-    } else if (result.isProvisional) {
-      resolvedEvent = finalizeResult(resolvedEvent, result);
-    }
+    const decision = decideResult(event, index, result);
+    if (!decision) continue;
+    // One at a time: removing a result unpairs its `SIG` code, which may then pair with another.
+    return resolveJoinedResults(
+      applyDecision(event, result, decision),
+      decision === 'discard' ? [...discardedTeamIds, result.teamId] : discardedTeamIds,
+    );
   }
-  if (discardedTeamIds.length === 0) return { event: resolvedEvent, discardedTeamIds };
-
-  // A discarded result frees its `SIG` code, which may now pair with another result by key.
-  const next = resolveJoinedResults(resolvedEvent);
-  return { event: next.event, discardedTeamIds: [...discardedTeamIds, ...next.discardedTeamIds] };
+  return { event, discardedTeamIds };
 }
 
-function isCleanRescan(event: RaceEvent, { payload }: StoredResult): boolean {
-  return event.discardedResults.some(
-    (discarded) => discarded.payload === payload && !discarded.isRescanInterrupted,
+function decideResult(event: RaceEvent, index: EventIndex, result: StoredResult): Decision | null {
+  if (result.validSignatures.length > 0) return result.isProvisional ? 'finalize' : null;
+
+  // A part that belongs to a verified result proves that this one is a mix.
+  const partOwners = event.results.filter(
+    ({ validSignatures, parts }) =>
+      validSignatures.length > 0 && parts.some((part) => includesPart(result.parts, part)),
   );
+  if (partOwners.some(({ teamId }) => teamId === result.teamId)) return 'remove';
+  if (partOwners.length > 0) return 'discard';
+
+  const { status, signature } = index.getVerdict(result);
+  if (status !== 'altered' || !result.isProvisional) return null;
+  const signerKeys = event.keys.filter((key) => key.publicKey === signature?.publicKey);
+  const isForeignSigner =
+    signerKeys.length > 0 && signerKeys.every(({ teamId }) => teamId !== result.teamId);
+  // A phone that stays in view can repeat a mix, but only by supplying its part before part 1.
+  const isReadInOrder = result.parts.every((part, partIndex) => part.partNumber === partIndex + 1);
+  const isConfirmed = getFailureCount(event, result) >= (isReadInOrder ? 1 : 2);
+  return isConfirmed && !isForeignSigner ? 'finalize' : 'discard';
 }
 
-/** True if a part, or the failed signature, is known to belong to another team. */
-function isProvenMix(event: RaceEvent, result: StoredResult, signerKey?: string): boolean {
-  const signerTeamIds = event.keys
-    .filter((key) => key.publicKey === signerKey)
-    .map((key) => key.teamId);
-  const hasForeignSigner = signerTeamIds.length > 0 && !signerTeamIds.includes(result.teamId);
-  const hasForeignPart = event.results.some(
-    (other) =>
-      other.teamId !== result.teamId &&
-      other.validSignatures.length > 0 &&
-      other.parts.some((part) => includesPart(result.parts, part)),
-  );
-  return hasForeignSigner || hasForeignPart;
-}
-
-function discardResult(event: RaceEvent, { teamId, payload, parts }: StoredResult): RaceEvent {
+function applyDecision(event: RaceEvent, result: StoredResult, decision: Decision): RaceEvent {
+  const otherResults = event.results.filter((other) => other !== result);
+  if (decision === 'remove') return { ...event, results: otherResults };
+  if (decision === 'finalize') {
+    const finalResult = { ...result, isProvisional: false };
+    return {
+      ...event,
+      results: event.results.map((other) => (other === result ? finalResult : other)),
+    };
+  }
+  const { teamId, payload, parts, readAt } = result;
   return {
-    // Leftover parts of the same count could mix into the rescan.
+    // Pending parts of the same count could mix into the rescan.
     ...discardPendingParts(event, parts.length),
-    results: event.results.filter((result) => result.payload !== payload),
+    results: otherResults,
     discardedResults: [
       ...event.discardedResults.filter((discarded) => discarded.teamId !== teamId),
-      { teamId, payload, parts, isRescanInterrupted: false },
+      { teamId, payload, parts, readAt, failureCount: getFailureCount(event, result) + 1 },
     ],
   };
 }
 
-function finalizeResult(event: RaceEvent, { teamId, payload }: StoredResult): RaceEvent {
-  const results = clearChoice(event.results, teamId).map((result) =>
-    result.payload === payload ? { ...result, isProvisional: false } : result,
+function getFailureCount(event: RaceEvent, { payload }: StoredResult): number {
+  return (
+    event.discardedResults.find((discarded) => discarded.payload === payload)?.failureCount ?? 0
   );
-  return { ...event, results };
 }

@@ -21,7 +21,8 @@ const FIXED_NOTICES = {
     tone: 'warning',
     label: 'Parts discarded',
     title: 'Scan every part again',
-    detail: 'The parts did not verify. They may come from two phones, so show one phone at a time.',
+    detail:
+      'The parts did not verify. They may come from two phones, so show one phone, starting at part 1.',
   },
   signatureUnpaired: {
     tone: 'warning',
@@ -112,5 +113,8 @@ function buildTeamNotice(teamId: string, rows: TeamRow[], isRepeated: boolean): 
       row.status === 'conflict' ? status.meaning : 'It is the second tab of the result.';
     return { tone: 'warning', label, title: 'Now scan the verification code', detail };
   }
-  return { tone: status.tone, label, title: status.label, detail: status.meaning };
+  const hint = row?.result?.isPairedByKey
+    ? ' If you have not scanned this phone’s verification code, scan it now.'
+    : '';
+  return { tone: status.tone, label, title: status.label, detail: status.meaning + hint };
 }

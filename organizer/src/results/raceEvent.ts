@@ -14,7 +14,7 @@ export interface CheckInKey extends PublicKeyCode, Candidate {}
 export interface StoredResult extends Candidate {
   payload: string;
   checksum: string;
-  /** The parts that it was joined from; empty for a single code. */
+  /** The parts that it was joined from, in read order; empty for a single code. */
   parts: ResultPart[];
   /** True for a joined result until it verifies, or its rescan fails in the same way. */
   isProvisional: boolean;
@@ -23,9 +23,9 @@ export interface StoredResult extends Candidate {
 }
 
 /** A joined result that failed verification. */
-interface DiscardedResult extends Pick<StoredResult, 'teamId' | 'payload' | 'parts'> {
-  /** True once another result's part has been read since, so a rescan may be mixed again. */
-  isRescanInterrupted: boolean;
+interface DiscardedResult extends Pick<StoredResult, 'teamId' | 'payload' | 'parts' | 'readAt'> {
+  /** Consecutive failures of this payload. Reading another result's part resets it to 0. */
+  failureCount: number;
 }
 
 /** Everything that the organizer has read. It is stored as it is, so changes need a migration. */
@@ -86,4 +86,16 @@ export function discardPendingParts(event: RaceEvent, partCount: number): RaceEv
 
 export function includesPart(parts: ResultPart[], { partNumber, slice }: ResultPart): boolean {
   return parts.some((part) => part.partNumber === partNumber && part.slice === slice);
+}
+
+/** Two joins with the same first part are readings of one result, and at most one is right. */
+export function sharesFirstPart(
+  left: { parts: ResultPart[] },
+  right: { parts: ResultPart[] },
+): boolean {
+  return left.parts.some((part) => part.partNumber === 1 && includesPart(right.parts, part));
+}
+
+export function discardSignature(event: RaceEvent, { signature }: SignatureCode): RaceEvent {
+  return { ...event, signatures: event.signatures.filter((code) => code.signature !== signature) };
 }

@@ -1,6 +1,6 @@
 import { resolveJoinedResults } from './joinedResults';
 import { clearChoice, type RaceEvent } from './raceEvent';
-import type { Reading } from './readOutcome';
+import type { ReadTransition } from './readOutcome';
 import { readPart, readResult } from './readResult';
 import { readSignature } from './readSignature';
 import { parseResultPart } from '../../../src/domain/resultParts';
@@ -15,16 +15,24 @@ import {
 const APP_OUTPUT_START = /^##(RES|SIG\*|KEY\*)/;
 
 /** Applies one scanned or pasted text to `event`. `readAt` is the present time in epoch ms. */
-export async function readCode(event: RaceEvent, text: string, readAt: number): Promise<Reading> {
-  const reading = await dispatchCode(event, text.trim(), readAt);
-  const resolution = resolveJoinedResults(reading.event);
-  const { outcome } = reading;
+export async function readCode(
+  event: RaceEvent,
+  text: string,
+  readAt: number,
+): Promise<ReadTransition> {
+  const transition = await dispatchCode(event, text.trim(), readAt);
+  const resolution = resolveJoinedResults(transition.event);
+  const { outcome } = transition;
   // A read can also expose an earlier mix-up of another team. That rescan is listed, not announced.
   const needsRescan = 'teamId' in outcome && resolution.discardedTeamIds.includes(outcome.teamId);
   return { event: resolution.event, outcome: needsRescan ? { kind: 'rescanNeeded' } : outcome };
 }
 
-function dispatchCode(event: RaceEvent, text: string, readAt: number): Reading | Promise<Reading> {
+function dispatchCode(
+  event: RaceEvent,
+  text: string,
+  readAt: number,
+): ReadTransition | Promise<ReadTransition> {
   const key = parsePublicKeyCode(text);
   if (key) return readKey(event, key, readAt);
   const signature = parseSignatureCode(text);
@@ -37,7 +45,11 @@ function dispatchCode(event: RaceEvent, text: string, readAt: number): Reading |
   return { event, outcome: { kind: isRaceCode ? 'raceCode' : 'unreadable' } };
 }
 
-function readKey(event: RaceEvent, { teamId, publicKey }: PublicKeyCode, readAt: number): Reading {
+function readKey(
+  event: RaceEvent,
+  { teamId, publicKey }: PublicKeyCode,
+  readAt: number,
+): ReadTransition {
   if (event.keys.some((key) => key.teamId === teamId && key.publicKey === publicKey)) {
     return { event, outcome: { kind: 'repeated', teamId } };
   }

@@ -5,7 +5,7 @@ export type ReadOutcome =
   | { kind: 'partsMissing'; partCount: number; hasReplacedParts: boolean }
   | { kind: 'rescanNeeded' | 'signatureUnpaired' | 'raceCode' | 'unreadable' | 'notStored' };
 
-export interface Reading {
+export interface ReadTransition {
   /** The same object as before if the read changed nothing. */
   event: RaceEvent;
   outcome: ReadOutcome;

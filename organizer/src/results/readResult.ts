@@ -5,7 +5,7 @@ import {
   type RaceEvent,
   type StoredResult,
 } from './raceEvent';
-import type { Reading } from './readOutcome';
+import type { ReadTransition } from './readOutcome';
 import { attachSignature } from './readSignature';
 import { joinResultParts, type ResultPart } from '../../../src/domain/resultParts';
 import { parseResultPayload } from '../../../src/domain/resultPayload';
@@ -14,7 +14,7 @@ export function readPart(
   event: RaceEvent,
   part: ResultPart,
   readAt: number,
-): Reading | Promise<Reading> {
+): ReadTransition | Promise<ReadTransition> {
   const { partCount } = part;
   const siblingParts = event.pendingParts.filter((pending) => pending.partCount === partCount);
   // A part of an unverified result may really belong to the result that is being read now.
@@ -31,7 +31,7 @@ export function readPart(
   // A different part with the same number comes from another phone.
   const hasReplacedParts = siblingParts.some(({ partNumber }) => partNumber === part.partNumber);
   const parts = hasReplacedParts ? [part] : [...siblingParts, part];
-  const clearedEvent = markInterruptedRescans(discardPendingParts(event, partCount), part);
+  const clearedEvent = resetInterruptedRescans(discardPendingParts(event, partCount), part);
   const payload = joinResultParts(parts);
   if (payload !== null) return readResult(clearedEvent, payload, parts, readAt);
   return {
@@ -44,9 +44,9 @@ export function readPart(
   };
 }
 
-function markInterruptedRescans(event: RaceEvent, part: ResultPart): RaceEvent {
+function resetInterruptedRescans(event: RaceEvent, part: ResultPart): RaceEvent {
   const discardedResults = event.discardedResults.map((discarded) =>
-    includesPart(discarded.parts, part) ? discarded : { ...discarded, isRescanInterrupted: true },
+    includesPart(discarded.parts, part) ? discarded : { ...discarded, failureCount: 0 },
   );
   return { ...event, discardedResults };
 }
@@ -57,7 +57,7 @@ export async function readResult(
   payload: string,
   parts: ResultPart[],
   readAt: number,
-): Promise<Reading> {
+): Promise<ReadTransition> {
   const parsedResult = parseResultPayload(payload);
   if (!parsedResult) return { event, outcome: { kind: 'rescanNeeded' } };
   const { teamId, checksum } = parsedResult;
@@ -79,12 +79,12 @@ export async function readResult(
   for (const signature of event.signatures.filter((code) => code.checksum === checksum)) {
     result = await attachSignature(result, signature);
   }
-  // A new join supersedes the team's unverified one, which may have been a mix.
-  const otherResults = isProvisional
-    ? event.results.filter((other) => other.teamId !== teamId || !other.isProvisional)
-    : clearChoice(event.results, teamId);
   return {
-    event: { ...event, isCheckInOpen: false, results: [...otherResults, result] },
+    event: {
+      ...event,
+      isCheckInOpen: false,
+      results: [...clearChoice(event.results, teamId), result],
+    },
     outcome: { kind: 'accepted', teamId },
   };
 }

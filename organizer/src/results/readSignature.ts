@@ -1,12 +1,15 @@
 import { EventIndex } from './eventIndex';
 import type { RaceEvent, StoredResult } from './raceEvent';
-import type { Reading, ReadOutcome } from './readOutcome';
+import type { ReadTransition, ReadOutcome } from './readOutcome';
 import { computeSha256 } from './sha256';
 import { verifyResult } from '../../../src/domain/resultVerification';
 import type { SignatureCode } from '../../../src/domain/verificationCodes';
 
 /** Stores the code even if it pairs with nothing, because its result may follow. */
-export async function readSignature(event: RaceEvent, signature: SignatureCode): Promise<Reading> {
+export async function readSignature(
+  event: RaceEvent,
+  signature: SignatureCode,
+): Promise<ReadTransition> {
   if (event.signatures.some((stored) => isSameCode(stored, signature))) {
     return { event, outcome: findOutcome(event, signature, 'repeated') };
   }
@@ -41,9 +44,11 @@ function findOutcome(
     pairedResults.find((result) => result.validSignatures.length > 0) ?? pairedResults[0];
   if (paired) return { kind, teamId: paired.teamId };
 
-  const outranked = event.results.find((result) => result.checksum === signature.checksum);
-  return outranked
-    ? { kind: 'signatureIgnored', teamId: outranked.teamId }
+  const resultWithSameChecksum = event.results.find(
+    (result) => result.checksum === signature.checksum,
+  );
+  return resultWithSameChecksum
+    ? { kind: 'signatureIgnored', teamId: resultWithSameChecksum.teamId }
     : { kind: 'signatureUnpaired' };
 }
 

@@ -1,6 +1,8 @@
 import { EventIndex, type Verdict } from './eventIndex';
+import { listRescanTeamIds } from './neededCodes';
 import {
   getEffectiveCandidate,
+  sharesFirstPart,
   type CheckInKey,
   type RaceEvent,
   type StoredResult,
@@ -13,6 +15,8 @@ export type TeamStatus = Verdict['status'] | 'checkedIn' | 'conflict';
 export interface ResultView extends ParsedResult {
   stored: StoredResult;
   status: Verdict['status'];
+  /** True if its `SIG` code has another checksum, and so may come from another phone. */
+  isPairedByKey: boolean;
   warnings: string[];
 }
 
@@ -39,18 +43,27 @@ const teamIdCollator = new Intl.Collator('en', { numeric: true });
 /** One row per team, ordered by team id. */
 export function buildTeamRows(event: RaceEvent, lists: PrintedLists): TeamRow[] {
   const index = new EventIndex(event);
+  const rescanTeamIds = listRescanTeamIds(event);
   const teamIds = index.listTeamIds().sort(teamIdCollator.compare);
-  return teamIds.map((teamId) => buildTeamRow(index, teamId, lists));
+  return teamIds.map((teamId) =>
+    buildTeamRow(index, teamId, lists, rescanTeamIds.includes(teamId)),
+  );
 }
 
-function buildTeamRow(index: EventIndex, teamId: string, lists: PrintedLists): TeamRow {
+function buildTeamRow(
+  index: EventIndex,
+  teamId: string,
+  lists: PrintedLists,
+  needsRescan: boolean,
+): TeamRow {
   const keys = index.listKeys(teamId);
-  const allResults = index
+  const results = index
     .listResults(teamId)
+    .filter(
+      (stored, resultIndex, all) =>
+        !all.slice(resultIndex + 1).some((later) => isNewerReading(later, stored)),
+    )
     .map((stored) => buildResultView(stored, index.getVerdict(stored), lists.course));
-  // A provisional result may be a mix, so it never competes with a final one.
-  const finalResults = allResults.filter(({ stored }) => !stored.isProvisional);
-  const results = finalResults.length > 0 ? finalResults : allResults;
 
   const key = getEffectiveCandidate(keys);
   const effectiveResult = getEffectiveCandidate(results.map(({ stored }) => stored));
@@ -60,7 +73,7 @@ function buildTeamRow(index: EventIndex, teamId: string, lists: PrintedLists): T
   const warnings = [
     keys.length > 1 && `${keys.length} different keys were read at check-in`,
     results.length > 1 && `${results.length} different results were read`,
-    results.length < allResults.length && 'Another result still needs its verification code',
+    needsRescan && 'Its parts did not verify and have not been scanned again',
     key && result && key.readAt > result.stored.readAt && 'Checked in after its result was read',
     ...(result?.warnings ?? []),
   ];
@@ -71,13 +84,13 @@ function buildTeamRow(index: EventIndex, teamId: string, lists: PrintedLists): T
     keys,
     results,
     result,
-    needsSignature: allResults.some(
-      (view) =>
-        view.status === 'needsSignature' &&
-        (!result || view === result || view.stored.isProvisional),
-    ),
+    needsSignature: (result ? [result] : results).some((view) => view.status === 'needsSignature'),
     warnings: warnings.filter((warning) => typeof warning === 'string'),
   };
+}
+
+function isNewerReading(later: StoredResult, earlier: StoredResult): boolean {
+  return earlier.validSignatures.length === 0 && sharesFirstPart(later, earlier);
 }
 
 function buildResultView(stored: StoredResult, verdict: Verdict, course: Set<string>): ResultView {
@@ -90,5 +103,6 @@ function buildResultView(stored: StoredResult, verdict: Verdict, course: Set<str
     ...listTimeWarnings(result),
     ...listCourseWarnings(result.passages, course),
   ];
-  return { ...result, stored, status: verdict.status, warnings };
+  const isPairedByKey = (verdict.signature ?? result).checksum !== result.checksum;
+  return { ...result, stored, status: verdict.status, isPairedByKey, warnings };
 }

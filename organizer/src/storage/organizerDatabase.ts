@@ -7,6 +7,8 @@ const DATABASE_NAME = 'trailstamp-organizer';
 const SCHEMA_VERSION = 1;
 const STORE_NAME = 'records';
 
+const changeChannel = new BroadcastChannel(DATABASE_NAME);
+
 export interface Records {
   event: RaceEvent;
   printSetup: PrintSetup;
@@ -30,16 +32,28 @@ export async function updateRecord<Name extends keyof Records>(
       return record;
     };
     const [record] = await Promise.all([writeRecord(), transaction.done]);
+    changeChannel.postMessage(name);
     return record;
   } finally {
     database.close();
   }
 }
 
-export async function loadRecords(): Promise<Records> {
-  const event = await updateRecord('event', (record) => record);
-  const printSetup = await updateRecord('printSetup', (record) => record);
-  return { event, printSetup };
+export async function readRecord<Name extends keyof Records>(name: Name): Promise<Records[Name]> {
+  const database = await openDatabase();
+  return database.get(STORE_NAME, name).finally(() => database.close()) as Promise<Records[Name]>;
+}
+
+/** Calls `onChange` whenever another tab has written the record. Returns a function that stops. */
+export function watchRecord<Name extends keyof Records>(
+  name: Name,
+  onChange: (record: Records[Name]) => void,
+): () => void {
+  const handleMessage = ({ data }: MessageEvent): void => {
+    if (data === name) readRecord(name).then(onChange, console.error);
+  };
+  changeChannel.addEventListener('message', handleMessage);
+  return () => changeChannel.removeEventListener('message', handleMessage);
 }
 
 function openDatabase(): Promise<IDBPDatabase> {

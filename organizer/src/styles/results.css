@@ -14,7 +14,7 @@
   padding: 20px;
   text-align: center;
 
-  /* Mirrored, so that moving a phone feels natural. The decoder reads the original frames. */
+  /* Mirrored, so that the image moves in the same direction as the phone. The decoder reads the original frames. */
   video {
     position: absolute;
     inset: 0;

@@ -8,6 +8,7 @@ import { useIsPrinting } from '../hooks/useIsPrinting';
 import type { PrintSetupControl } from '../hooks/usePrintSetup';
 
 const PREVIEW_SIGN_COUNT = 4;
+const REFUSAL_MESSAGE = 'Fix the refused lines to print.';
 
 export function PrintView({
   setup,
@@ -41,8 +42,8 @@ export function PrintView({
     );
   }
 
-  if (isPrinting && !hasErrors)
-    return <Sheets teams={teams.items} controlPoints={controlPoints.items} />;
+  if (isPrinting && hasErrors) return <p className="empty">{REFUSAL_MESSAGE}</p>;
+  if (isPrinting) return <Sheets teams={teams.items} controlPoints={controlPoints.items} />;
   return (
     <main className="two-columns">
       <div className="column">
@@ -94,7 +95,7 @@ export function PrintView({
             Could not save these lists. They will be lost when this page closes.
           </p>
         )}
-        {hasErrors && <p className="callout warning">Fix the refused lines to print.</p>}
+        {hasErrors && <p className="callout warning">{REFUSAL_MESSAGE}</p>}
         <div className="sheet-preview">
           <Sheets teams={previewTeams} controlPoints={previewSigns} />
         </div>

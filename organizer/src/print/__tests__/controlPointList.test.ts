@@ -10,6 +10,10 @@ test('reads one id per line, without suffixes when they are off', () => {
   expect(listPcIds('\uFEFF PC 01 \r\n\r\nRío, north\t\r\n', null)).toEqual(['PC 01', 'Río, north']);
 });
 
+test('removes the separators and quotes of a CSV column', () => {
+  expect(listPcIds('PC 01;;\n"Bridge, north",', null)).toEqual(['PC 01', 'Bridge, north']);
+});
+
 test('a suffix has four characters and no look-alikes', () => {
   const pcIds = listPcIds(Array.from({ length: 500 }, (_, index) => `PC${index}`).join('\n'));
 

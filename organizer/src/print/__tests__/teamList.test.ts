@@ -15,6 +15,14 @@ test.each([
   ['a header with the name first', 'Name,Bib\nRed Foxes,001\nSão João,002'],
   ['blank rows and empty columns', '\n;;\n001;Red Foxes;;\n\t\n002;São João;;'],
   ['an empty first column', '\t001\tRed Foxes\n\t002\tSão João'],
+  [
+    'further named columns',
+    'Class,Bib number,Team name,Captain\nMixed,001,Red Foxes,\n,002,São João,x',
+  ],
+  ['the name first in another language', 'Equipe\tNúmero\nRed Foxes\t001\nSão João\t002'],
+  ['the name first and no header', 'Red Foxes,001\nSão João,002'],
+  ['a header after an empty column', '\tNúmero\tEquipe\n\t001\tRed Foxes\n\t002\tSão João'],
+  ['invisible and doubled spaces', '001\u200B,Red\u00A0Foxes\n002,São  João'],
   ['decomposed accents', '001,Red Foxes\n002,São João'.normalize('NFD')],
 ])('reads a list with %s', (_, text) => {
   expect(parseTeamList(text)).toMatchObject({ items: TEAMS, errors: [] });
@@ -25,6 +33,10 @@ test.each([
   ['001,Foxes; Red', 'Foxes; Red'],
   ['001,"Foxes, Red"', 'Foxes, Red'],
   ['001\tThe "Fast" Foxes', 'The "Fast" Foxes'],
+  ['001\t"Fast" Foxes', '"Fast" Foxes'],
+  ['001,"Foxes, ""Red"""', 'Foxes, "Red"'],
+  ['001,1984', '1984'],
+  ['Team\tName\n001\tRed Foxes', 'Red Foxes'],
   ['001,A**B', 'A**B'],
 ])('reads the name in %j', (text, teamName) => {
   expect(parseTeamList(text).items).toEqual([{ teamId: '001', teamName }]);
@@ -41,6 +53,7 @@ test.each([
   ['7*,Team', /not read this row back/],
   ['RES1/2,Team', /not read this row back/],
   ['003', /name is missing/],
+  ['003;Foxes, Red', /another separator/],
   [',Team', /id is missing/],
   ['003,Foxes, Red', /3 columns/],
   ['003,"Foxes', /quotation mark/],
@@ -50,6 +63,12 @@ test.each([
 
   expect(errors).toEqual([expect.stringMatching(/^Line 3: /)]);
   expect(errors[0]).toMatch(expectedCause);
+});
+
+test('a blank name does not take the value of the next column', () => {
+  expect(parseTeamList('id\tname\tclass\n001\tRed Foxes\tOpen\n002\t\tMixed').errors).toEqual([
+    expect.stringMatching(/^Line 3: the team name is missing/),
+  ]);
 });
 
 describe('the row limit', () => {

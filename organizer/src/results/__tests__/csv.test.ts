@@ -22,11 +22,11 @@ test('has one row per passage, with ISO times that carry the offset', async () =
   const finishedAt = Date.parse('2027-03-28T02:00:00Z');
   const csv = await exportTeam({ teamName: 'São, "João"', passages, finishedAt, clockFlags: 'CF' });
   const teamCells =
-    '001,"São, ""João""",Verified,The clock check failed at the finish,1,2027-03-28T04:00:00.000+02:00';
+    '001,"São, ""João""",Verified,The clock check failed at the finish,1,Verified,2027-03-28T04:00:00.000+02:00';
 
   expect(csv.split('\r\n').slice(1)).toEqual([
     `${teamCells},1,Río 1,2027-03-28T01:50:00.120+01:00,`,
-    `${teamCells},2,PC 02,2027-03-28T03:10:00.620+02:00,1200.5`,
+    `${teamCells},2,PC 02,2027-03-28T03:10:00.620+02:00,1200500`,
   ]);
 });
 
@@ -41,6 +41,7 @@ test.each([
   ['@SUM(A1)', "'@SUM(A1)"],
   ['\t=1+1', "'\t=1+1"],
   ['a;=1+1', "a;'=1+1"],
+  ['a;"=1+1', `a;'"=1+1`],
 ])('writes %j as the text %j', async (text, expected) => {
   const csv = await exportTeam({
     teamId: text,
