@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { deviceCamera } from '../../src/services/device/camera';
 import type { CameraPermission, CameraPreviewProps, CameraService } from '../../src/services/types';
@@ -13,7 +13,7 @@ export const previewCamera: CameraService = {
     updatePreviewState({ cameraPermission: 'granted' });
     return getFakePermission();
   },
-  Preview: SelectedCamera,
+  Preview: memo(SelectedCamera),
 };
 
 function usesBrowserPermission(): boolean {

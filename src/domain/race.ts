@@ -51,6 +51,11 @@ export function isDuplicateRead(readAt: number, latestPassage: Passage): boolean
   return Math.abs(readAt - latestPassage.readAt) <= DUPLICATE_WINDOW_MS;
 }
 
+/** False if `readAt` is beyond the duplicate window of every passage up to `maxReadAt`. */
+export function canBeDuplicate(readAt: number, maxReadAt: number): boolean {
+  return readAt - maxReadAt <= DUPLICATE_WINDOW_MS;
+}
+
 /** The clock reading that the next read is compared with. */
 export function getClockBaseline(race: Race, lastPassage: Passage | null): ClockBaseline | null {
   return lastPassage ? getPassageBaseline(lastPassage) : race.registrationBaseline;

@@ -7,6 +7,7 @@ import {
 } from '../domain/clock';
 import { buildClockFlags } from '../domain/clockFlags';
 import {
+  canBeDuplicate,
   getClockBaseline,
   isDuplicateRead,
   type ActiveRace,
@@ -106,7 +107,7 @@ export class RaceService {
     return this.store.runExclusive(async (storage, { race }) => {
       if (race?.state !== 'finished') return;
       await storage.deleteRace();
-      this.store.updateSnapshot({ race: null, lastPassage: null });
+      this.store.updateSnapshot({ race: null, lastPassage: null, maxReadAt: 0 });
     });
   }
 
@@ -123,7 +124,10 @@ export class RaceService {
     pcId: string,
     sample: ClockSample,
   ): Promise<ScanOutcome> {
-    const latestPassage = await storage.findLatestPassage(pcId);
+    const { maxReadAt } = this.store.getSnapshot();
+    // Most scans come long after the previous one, and need no query.
+    const latestPassage =
+      canBeDuplicate(sample.wallTimeMs, maxReadAt) && (await storage.findLatestPassage(pcId));
     if (latestPassage && isDuplicateRead(sample.wallTimeMs, latestPassage)) {
       return { kind: 'duplicate', passage: latestPassage };
     }
@@ -139,6 +143,7 @@ export class RaceService {
     this.store.updateSnapshot({
       race: { ...race, passageCount: passage.seq },
       lastPassage: passage,
+      maxReadAt: Math.max(maxReadAt, passage.readAt),
     });
     return { kind: 'recorded', passage };
   }

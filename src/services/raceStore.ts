@@ -8,7 +8,12 @@ export class RaceStore {
   private readonly enqueueTask = createSerialQueue();
   private readonly listeners = new Set<() => void>();
   private database: SqlDatabase | null = null;
-  private snapshot: RaceSnapshot = { race: null, lastPassage: null, isClockNoticeDismissed: false };
+  private snapshot: RaceSnapshot = {
+    race: null,
+    lastPassage: null,
+    maxReadAt: 0,
+    isClockNoticeDismissed: false,
+  };
 
   constructor(private readonly services: Pick<AppServices, 'openDatabase' | 'logError'>) {}
 

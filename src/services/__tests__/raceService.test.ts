@@ -51,6 +51,14 @@ describe('a repeated control point', () => {
     expect(await scanAfter(40_000, 'A')).toBe('recorded');
   });
 
+  test('is a duplicate when a later passage has an earlier time', async () => {
+    race.clock.reboot();
+    race.clock.moveWallClock(-10 * MINUTE_MS);
+    await race.scanControlPoint('B');
+
+    expect(await scanAfter(9 * MINUTE_MS, 'A')).toBe('duplicate');
+  });
+
   test('is matched case-sensitively', async () => {
     expect(await scanAfter(1_000, 'a')).toBe('recorded');
   });

@@ -1,5 +1,5 @@
 import { Camera, CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CameraPreviewProps, CameraService } from '../types';
@@ -9,7 +9,7 @@ const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 export const deviceCamera: CameraService = {
   getPermission: () => Camera.getCameraPermissionsAsync(),
   requestPermission: () => Camera.requestCameraPermissionsAsync(),
-  Preview: CameraPreview,
+  Preview: memo(CameraPreview),
 };
 
 function CameraPreview(props: CameraPreviewProps): ReactElement {

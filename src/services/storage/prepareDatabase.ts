@@ -11,7 +11,6 @@ const CONNECTION_PRAGMAS = `
 
 /** Configures a new connection. Throws, without writing, if the database is damaged or too new. */
 export async function prepareDatabase(database: SqlDatabase): Promise<void> {
-  await database.execAsync(CONNECTION_PRAGMAS);
   const row = await database.getFirstAsync<{ integrity_check: string }>(
     'PRAGMA integrity_check(1)',
     [],
@@ -20,4 +19,6 @@ export async function prepareDatabase(database: SqlDatabase): Promise<void> {
     throw new Error(`Expected integrity_check to be "ok", got "${row?.integrity_check}"`);
   }
   await migrateDatabase(database);
+  // Last, because setting `journal_mode` would rewrite the header of a newer database in WAL mode.
+  await database.execAsync(CONNECTION_PRAGMAS);
 }

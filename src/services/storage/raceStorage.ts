@@ -5,6 +5,8 @@ import { convertRaceRow, RACE_COLUMNS, type RaceRow } from './raceRow';
 export interface RaceSnapshot {
   race: Race | null;
   lastPassage: Passage | null;
+  /** The largest read time, or 0. It exceeds the last passage's if the clock was set back. */
+  maxReadAt: number;
   isClockNoticeDismissed: boolean;
 }
 
@@ -29,6 +31,10 @@ export class RaceStorage {
       `${SELECT_PASSAGES} ORDER BY seq DESC LIMIT 1`,
       [],
     );
+    const maxRow = await this.database.getFirstAsync<{ readAt: number | null }>(
+      'SELECT max(read_at) AS readAt FROM passage',
+      [],
+    );
     const noticeRow = await this.database.getFirstAsync(
       "SELECT 1 FROM dismissed_notice WHERE name = 'clock'",
       [],
@@ -36,6 +42,7 @@ export class RaceStorage {
     return {
       race: raceRow && convertRaceRow(raceRow),
       lastPassage,
+      maxReadAt: maxRow?.readAt ?? 0,
       isClockNoticeDismissed: noticeRow !== null,
     };
   }
