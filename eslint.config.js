@@ -33,7 +33,7 @@ module.exports = defineConfig([
         {
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'parent', 'sibling'],
         },
       ],
     },

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '../App';
+
 import { usePreviewState } from './previewState';
 import { startTextScaling } from './standIns/largeText';
 import { createPreviewServices } from './standIns/services';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { formatDuration } from '../../src/domain/formatting';
+import { formatShortDuration } from '../../src/domain/formatting';
 import type { FakeClock, FakeClockState } from '../../test/fakes/fakeClock';
 import { previewClock, restartApp, updateClock, usePreviewState } from '../previewState';
+
 import { Toggle } from './Toggle';
 
 const MINUTE_MS = 60_000;
@@ -36,7 +37,8 @@ export function ClockSection(): ReactElement {
     <section>
       <h2>
         Clock
-        {offsetMs !== 0 && ` · ${formatDuration(offsetMs)} ${offsetMs > 0 ? 'ahead' : 'behind'}`}
+        {offsetMs !== 0 &&
+          ` · ${formatShortDuration(offsetMs)} ${offsetMs > 0 ? 'ahead' : 'behind'}`}
       </h2>
       <div className="row">
         <Toggle

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { restartApp, updatePreviewState, usePreviewState } from '../previewState';
+import { SCENARIOS } from '../scenarios/scenarios';
+import { simulateBackgroundCycle } from '../standIns/appState';
+
 import { ClockSection } from './ClockSection';
 import { ScannerSection } from './ScannerSection';
 import { FlagToggle, Toggle } from './Toggle';
-import { SCENARIOS } from '../scenarios/scenarios';
-import { simulateBackgroundCycle } from '../standIns/appState';
 
 export function ControlPanel(): ReactElement {
   const isLargeText = usePreviewState((state) => state.isLargeText);

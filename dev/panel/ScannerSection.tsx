@@ -1,8 +1,9 @@
 import { useState, type FormEvent, type ReactElement } from 'react';
 
 import { updatePreviewState, usePreviewState } from '../previewState';
-import { FlagToggle, Toggle } from './Toggle';
 import { presentCode } from '../standIns/fakeScanner';
+
+import { FlagToggle, Toggle } from './Toggle';
 
 const SAMPLE_CODES = {
   'Team 001': '##001**Red Foxes##',

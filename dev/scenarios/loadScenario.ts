@@ -1,12 +1,13 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
-import { SCENARIOS, type Scenario } from './scenarios';
 import type { ClockSample } from '../../src/domain/clock';
 import { DATABASE_NAME, openDeviceDatabase } from '../../src/services/device/database';
 import { RaceService } from '../../src/services/raceService';
 import { FakeClock } from '../../test/fakes/fakeClock';
 import { previewClock, updateClock } from '../previewState';
 import { createPreviewServices } from '../standIns/services';
+
+import { SCENARIOS, type Scenario } from './scenarios';
 
 const MINUTE_MS = 60_000;
 

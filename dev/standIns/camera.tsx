@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { deviceCamera } from '../../src/services/device/camera';
 import type { CameraPermission, CameraPreviewProps, CameraService } from '../../src/services/types';
 import { getPreviewState, updatePreviewState, usePreviewState } from '../previewState';
+
 import { FakeScanner } from './fakeScanner';
 
 export const previewCamera: CameraService = {

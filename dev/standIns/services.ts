@@ -1,6 +1,7 @@
 import { deviceCrypto } from '../../src/services/device/crypto';
 import type { AppServices } from '../../src/services/types';
 import { previewClock, updatePreviewState } from '../previewState';
+
 import { previewCamera } from './camera';
 import { openPreviewDatabase } from './database';
 

@@ -7,7 +7,7 @@ const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** Local time, such as `08:42:17`. */
-export function formatTime(epochMs: number): string {
+export function formatLocalTime(epochMs: number): string {
   return format(epochMs, 'HH:mm:ss');
 }
 
@@ -25,7 +25,7 @@ export function formatSplit(fromEpochMs: number, toEpochMs: number): string {
 }
 
 /** The two largest units of a duration, unsigned: `6 s`, `10 min` or `1 h 5 min`. */
-export function formatDuration(durationMs: number): string {
+export function formatShortDuration(durationMs: number): string {
   const { hours, minutes, seconds } = splitSeconds(Math.round(Math.abs(durationMs) / 1000));
   const units = hours > 0 ? [`${hours} h`, `${minutes} min`] : [`${minutes} min`, `${seconds} s`];
   return units.filter((unit) => !unit.startsWith('0')).join(' ') || '0 s';

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { useIsScreenActive } from './useIsScreenActive';
 import { useServices } from '../contexts/ServicesContext';
 import type { CameraPermission } from '../services/types';
+
+import { useIsScreenActive } from './useIsScreenActive';
 
 interface CameraPermissionControl {
   /** Null until the first read completes. */

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { useIsScreenActive } from './useIsScreenActive';
 import { useServices } from '../contexts/ServicesContext';
 import type { ClockState } from '../domain/clock';
+
+import { useIsScreenActive } from './useIsScreenActive';
 
 interface ClockCheck {
   clockState: ClockState;

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 
-import { useIsScreenActive } from './useIsScreenActive';
 import { useServices } from '../contexts/ServicesContext';
+
+import { useIsScreenActive } from './useIsScreenActive';
 
 /** Keeps the display on and at maximum brightness while the screen is active. */
 export function useCodeDisplay(): void {

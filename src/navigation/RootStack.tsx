@@ -2,7 +2,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import type { RouteParams } from './routes';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { ClockBlockedScreen } from '../screens/clock/ClockBlockedScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -12,6 +11,8 @@ import { PublicKeyScreen } from '../screens/result/PublicKeyScreen';
 import { ResultScreen } from '../screens/result/ResultScreen';
 import { ControlPointScannerScreen } from '../screens/scanner/ControlPointScannerScreen';
 import { TeamScannerScreen } from '../screens/scanner/TeamScannerScreen';
+
+import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 

@@ -1,4 +1,3 @@
-import { RaceStore } from './raceStore';
 import {
   evaluateClock,
   getRegistrationBaseline,
@@ -19,6 +18,8 @@ import { buildResultPayload } from '../domain/resultPayload';
 import type { ControlPointScan } from '../domain/scanCode';
 import type { ScanOutcome } from '../domain/scanOutcome';
 import { buildSignatureCode } from '../domain/verificationCodes';
+
+import { RaceStore } from './raceStore';
 import type { RaceStorage } from './storage/raceStorage';
 import type { AppServices } from './types';
 

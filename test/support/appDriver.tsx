@@ -2,10 +2,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, DeviceEventEmitter, Platform } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { RaceFixture, START_TIME } from './raceFixture';
 import { App } from '../../App';
 import { createFakeCamera } from '../fakes/fakeCamera';
 import { nodeCrypto } from '../fakes/nodeCrypto';
+
+import { RaceFixture, START_TIME } from './raceFixture';
 
 const FRAME_INTERVAL_MS = 30;
 const MAX_TIMER_STEP_MS = 100;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ContourLines } from './ContourLines';
 import { formatNumber } from '../../../src/domain/formatting';
 import type { TeamRow, TeamStatus } from '../results/teamRows';
+
+import { ContourLines } from './ContourLines';
 
 const PROBLEM_STATUSES: TeamStatus[] = ['altered', 'differentPhone', 'conflict'];
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ToneIcon } from './ToneIcon';
 import type { Notice } from '../results/notices';
+
+import { ToneIcon } from './ToneIcon';
 
 export function NoticeBanner({ notice }: { notice: Notice | null }): ReactElement {
   return (

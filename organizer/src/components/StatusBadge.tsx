@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ToneIcon } from './ToneIcon';
 import { STATUSES } from '../results/statuses';
 import type { TeamStatus } from '../results/teamRows';
+
+import { ToneIcon } from './ToneIcon';
 
 export function StatusBadge({ status }: { status: TeamStatus }): ReactElement {
   const { label, tone, meaning } = STATUSES[status];

@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { StatusBadge } from './StatusBadge';
-import { formatCount, formatDay, formatSplit, formatTime } from '../../../src/domain/formatting';
+import {
+  formatCount,
+  formatDay,
+  formatSplit,
+  formatLocalTime,
+} from '../../../src/domain/formatting';
 import type { ResultPassage } from '../../../src/domain/resultPayload';
 import type { ApplyEventChange } from '../hooks/useRaceEvent';
 import { chooseKey, chooseResult, type CheckInKey } from '../results/raceEvent';
 import { STATUSES } from '../results/statuses';
 import type { ResultView, TeamRow } from '../results/teamRows';
+
+import { StatusBadge } from './StatusBadge';
 
 export function TeamDetails({
   row,
@@ -98,7 +104,7 @@ function PassageTable({ passages }: { passages: ResultPassage[] }): ReactElement
                 <bdi>{pcId}</bdi>
               </th>
               <td className="supporting">{formatDay(readAt)}</td>
-              <td className="number">{formatTime(readAt)}</td>
+              <td className="number">{formatLocalTime(readAt)}</td>
               <td className="supporting">{previous && formatSplit(previous.readAt, readAt)}</td>
             </tr>
           );
@@ -114,10 +120,10 @@ function describeKey({ publicKey, readAt }: CheckInKey, results: ResultView[]): 
   );
   const usage =
     signedIndex === -1 ? 'It has signed no result.' : `It signed result ${signedIndex + 1}.`;
-  return `Read ${formatDay(readAt)} at ${formatTime(readAt)}. ${usage}`;
+  return `Read ${formatDay(readAt)} at ${formatLocalTime(readAt)}. ${usage}`;
 }
 
 function describeResult({ passages, finishedAt, warnings }: ResultView): string {
-  const summary = `${formatCount(passages.length, 'passage')}, finished ${formatDay(finishedAt)} at ${formatTime(finishedAt)}`;
+  const summary = `${formatCount(passages.length, 'passage')}, finished ${formatDay(finishedAt)} at ${formatLocalTime(finishedAt)}`;
   return `${[summary, ...warnings].join('. ')}.`;
 }

@@ -1,11 +1,12 @@
 import { Fragment, memo, useState, type ReactElement } from 'react';
 import { IoChevronForward } from 'react-icons/io5';
 
-import { StatusBadge } from './StatusBadge';
-import { TeamDetails } from './TeamDetails';
-import { formatDay, formatTime } from '../../../src/domain/formatting';
+import { formatDay, formatLocalTime } from '../../../src/domain/formatting';
 import type { ApplyEventChange } from '../hooks/useRaceEvent';
 import type { TeamRow, TeamStatus } from '../results/teamRows';
+
+import { StatusBadge } from './StatusBadge';
+import { TeamDetails } from './TeamDetails';
 
 const COLUMNS = ['Team', 'Passages', 'Finish', 'Status', 'Warnings'];
 
@@ -83,7 +84,7 @@ const SummaryRow = memo(function SummaryRow(props: SummaryRowProps): ReactElemen
           '–'
         ) : (
           <>
-            {formatTime(finishedAt)} <small>{formatDay(finishedAt)}</small>
+            {formatLocalTime(finishedAt)} <small>{formatDay(finishedAt)}</small>
           </>
         )}
       </td>

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { IoScanOutline, IoVideocamOutline } from 'react-icons/io5';
 
-import { ContourLines } from './ContourLines';
 import { scanWebcam } from '../results/webcam';
+
+import { ContourLines } from './ContourLines';
 
 const MESSAGES = {
   off: 'Teams hold their phone up to the webcam.',

@@ -2,8 +2,9 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { parseLines, splitLines, type ParsedLine, type ParsedList } from './pastedList';
 import { buildControlPointCode, parseScanCode } from '../../../src/domain/scanCode';
+
+import { parseLines, splitLines, type ParsedLine, type ParsedList } from './pastedList';
 
 export interface ControlPoint {
   name: string;

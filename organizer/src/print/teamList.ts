@@ -1,7 +1,8 @@
-import { parseLines, type ParsedLine, type ParsedList } from './pastedList';
-import { parseTable, type TableRow } from './table';
 import type { Team } from '../../../src/domain/race';
 import { buildTeamCode, parseScanCode } from '../../../src/domain/scanCode';
+
+import { parseLines, type ParsedLine, type ParsedList } from './pastedList';
+import { parseTable, type TableRow } from './table';
 
 export interface TeamList extends ParsedList<Team> {
   /** The line that was skipped as a header. */

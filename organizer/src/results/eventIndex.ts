@@ -1,10 +1,11 @@
+import type { SignatureCode } from '../../../src/domain/verificationCodes';
+
 import {
   getEffectiveCandidate,
   type CheckInKey,
   type RaceEvent,
   type StoredResult,
 } from './raceEvent';
-import type { SignatureCode } from '../../../src/domain/verificationCodes';
 
 export interface Verdict {
   status: 'verified' | 'checksumMatches' | 'differentPhone' | 'altered' | 'needsSignature';

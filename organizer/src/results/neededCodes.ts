@@ -1,6 +1,7 @@
+import type { SignatureCode } from '../../../src/domain/verificationCodes';
+
 import { EventIndex } from './eventIndex';
 import { sharesFirstPart, type RaceEvent } from './raceEvent';
-import type { SignatureCode } from '../../../src/domain/verificationCodes';
 
 /** The teams whose parts were discarded and have not been read again. */
 export function listRescanTeamIds({ discardedResults, results }: RaceEvent): string[] {

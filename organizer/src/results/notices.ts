@@ -1,10 +1,11 @@
+import { formatEmbeddedText, formatTeam } from '../../../src/domain/formatting';
+import type { ResultPart } from '../../../src/domain/resultParts';
+import type { Tone } from '../../../src/theme/palettes';
+
 import type { RaceEvent } from './raceEvent';
 import type { ReadOutcome } from './readOutcome';
 import { STATUSES } from './statuses';
 import type { TeamRow } from './teamRows';
-import { formatEmbeddedText, formatTeam } from '../../../src/domain/formatting';
-import type { ResultPart } from '../../../src/domain/resultParts';
-import type { Tone } from '../../../src/theme/palettes';
 
 export interface Notice {
   tone: Tone;

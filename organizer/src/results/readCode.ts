@@ -1,8 +1,3 @@
-import { resolveJoinedResults } from './joinedResults';
-import { clearChoice, type RaceEvent } from './raceEvent';
-import type { ReadTransition } from './readOutcome';
-import { readPart, readResult } from './readResult';
-import { readSignature } from './readSignature';
 import { parseResultPart } from '../../../src/domain/resultParts';
 import { parseResultPayload } from '../../../src/domain/resultPayload';
 import { parseScanCode } from '../../../src/domain/scanCode';
@@ -11,6 +6,12 @@ import {
   parseSignatureCode,
   type PublicKeyCode,
 } from '../../../src/domain/verificationCodes';
+
+import { resolveJoinedResults } from './joinedResults';
+import { clearChoice, type RaceEvent } from './raceEvent';
+import type { ReadTransition } from './readOutcome';
+import { readPart, readResult } from './readResult';
+import { readSignature } from './readSignature';
 
 const APP_OUTPUT_START = /^##(RES|SIG\*|KEY\*)/;
 

@@ -1,3 +1,6 @@
+import { joinResultParts, type ResultPart } from '../../../src/domain/resultParts';
+import { parseResultPayload } from '../../../src/domain/resultPayload';
+
 import {
   clearChoice,
   discardPendingParts,
@@ -7,8 +10,6 @@ import {
 } from './raceEvent';
 import type { ReadTransition } from './readOutcome';
 import { attachSignature } from './readSignature';
-import { joinResultParts, type ResultPart } from '../../../src/domain/resultParts';
-import { parseResultPayload } from '../../../src/domain/resultPayload';
 
 export function readPart(
   event: RaceEvent,

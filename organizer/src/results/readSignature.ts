@@ -1,9 +1,10 @@
+import { verifyResult } from '../../../src/domain/resultVerification';
+import type { SignatureCode } from '../../../src/domain/verificationCodes';
+
 import { EventIndex } from './eventIndex';
 import type { RaceEvent, StoredResult } from './raceEvent';
 import type { ReadTransition, ReadOutcome } from './readOutcome';
 import { computeSha256 } from './sha256';
-import { verifyResult } from '../../../src/domain/resultVerification';
-import type { SignatureCode } from '../../../src/domain/verificationCodes';
 
 /** Stores the code even if it pairs with nothing, because its result may follow. */
 export async function readSignature(

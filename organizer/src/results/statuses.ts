@@ -1,5 +1,6 @@
-import type { TeamStatus } from './teamRows';
 import type { Tone } from '../../../src/theme/palettes';
+
+import type { TeamStatus } from './teamRows';
 
 export const STATUSES: Record<TeamStatus, { label: string; tone: Tone; meaning: string }> = {
   verified: {

@@ -1,3 +1,5 @@
+import { parseResultPayload, type ParsedResult } from '../../../src/domain/resultPayload';
+
 import { EventIndex, type Verdict } from './eventIndex';
 import { listRescanTeamIds } from './neededCodes';
 import {
@@ -8,7 +10,6 @@ import {
   type StoredResult,
 } from './raceEvent';
 import { listClockWarnings, listCourseWarnings, listTimeWarnings } from './warnings';
-import { parseResultPayload, type ParsedResult } from '../../../src/domain/resultPayload';
 
 export type TeamStatus = Verdict['status'] | 'checkedIn' | 'conflict';
 

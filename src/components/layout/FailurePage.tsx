@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Explanation } from './Explanation';
-import { Page } from './Page';
 import { fixedColors } from '../../theme/palettes';
 import type { GlyphName } from '../ui/Glyph';
 import { WideButton } from '../ui/WideButton';
+
+import { Explanation } from './Explanation';
+import { Page } from './Page';
 
 interface Props {
   header: ReactNode;

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { formatCount, formatEmbeddedText, formatTime } from '../../domain/formatting';
+import { formatCount, formatEmbeddedText, formatLocalTime } from '../../domain/formatting';
 import { waitForPaint } from '../../hooks/useAfterPaint';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useClockState } from '../../hooks/useClockState';
@@ -62,7 +62,7 @@ export function FinishDialog({ onCancel, onFinished }: Props): ReactElement {
           <>
             {lastPassage.seq === 1 ? ': ' : ', the last one '}
             <StrongText>
-              {formatEmbeddedText(lastPassage.pcId)} at {formatTime(lastPassage.readAt)}
+              {formatEmbeddedText(lastPassage.pcId)} at {formatLocalTime(lastPassage.readAt)}
             </StrongText>
           </>
         )}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDay, formatSplit, formatTime } from '../../domain/formatting';
+import { formatDay, formatSplit, formatLocalTime } from '../../domain/formatting';
 import type { Passage } from '../../domain/race';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { radius, spacing } from '../../theme/metrics';
@@ -24,7 +24,7 @@ export const PassageRow = memo(function PassageRow(props: Props): ReactElement {
   const day = formatDay(passage.readAt);
   const isFirstOfDay = previousReadAt === undefined || formatDay(previousReadAt) !== day;
   const isLastOfDay = nextReadAt === undefined || formatDay(nextReadAt) !== day;
-  const time = formatTime(passage.readAt);
+  const time = formatLocalTime(passage.readAt);
   const split = previousReadAt === undefined ? null : formatSplit(previousReadAt, passage.readAt);
   const connectorStyle = { backgroundColor: palette.tones.success.background };
 

@@ -1,9 +1,10 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 
-import { RacePanel } from './RacePanel';
 import { useRaceSnapshot } from '../../hooks/useRaceSnapshot';
 import type { RaceSnapshot } from '../../services/storage/raceStorage';
 import { Callout } from '../ui/Callout';
+
+import { RacePanel } from './RacePanel';
 
 /** Home stays mounted under the scanner. Deferring lets the scanner's banner render first. */
 export function RaceOverview(): ReactElement {

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ContourPanel } from './ContourPanel';
-import { PanelLabel } from './PanelLabel';
-import { TeamHeading } from './TeamHeading';
-import { formatCount, formatDay, formatNumber, formatTime } from '../../domain/formatting';
+import { formatCount, formatDay, formatNumber, formatLocalTime } from '../../domain/formatting';
 import type { Passage, Race } from '../../domain/race';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing } from '../../theme/metrics';
 import { fixedColors } from '../../theme/palettes';
 import { AppText } from '../ui/AppText';
+
+import { ContourPanel } from './ContourPanel';
+import { PanelLabel } from './PanelLabel';
+import { TeamHeading } from './TeamHeading';
 
 const MAX_SHORT_SUBJECT_LENGTH = 12;
 
@@ -66,7 +67,7 @@ function EventLine({ subject, epochMs }: { subject: string; epochMs: number }): 
         {subject}
       </AppText>
       <AppText variant={variant} color={fixedColors.panelAccent}>
-        {formatTime(epochMs)}
+        {formatLocalTime(epochMs)}
       </AppText>
     </View>
   );

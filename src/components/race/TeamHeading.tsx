@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PanelLabel } from './PanelLabel';
-import { RaceBib } from './RaceBib';
 import type { Team } from '../../domain/race';
 import { spacing } from '../../theme/metrics';
 import { fixedColors } from '../../theme/palettes';
 import { AppText } from '../ui/AppText';
+
+import { PanelLabel } from './PanelLabel';
+import { RaceBib } from './RaceBib';
 
 const MAX_INLINE_ID_LENGTH = 10;
 const MAX_SHORT_NAME_LENGTH = 24;

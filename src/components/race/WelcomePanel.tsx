@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { ContourPanel } from './ContourPanel';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing } from '../../theme/metrics';
 import { fixedColors } from '../../theme/palettes';
 import { AppText } from '../ui/AppText';
 import { ControlFlag } from '../ui/ControlFlag';
+
+import { ContourPanel } from './ContourPanel';
 
 const START_TRIANGLE_PATH = 'M22 100l17 29H5z';
 const TRAIL_PATH = 'M30 98C46 62 72 66 98 74S146 70 160 46 182 18 196 20';

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ResultSummary } from './ResultSummary';
 import type { Race } from '../../domain/race';
 import { useCodeDisplay } from '../../hooks/useCodeDisplay';
 import { codePalette } from '../../theme/palettes';
 import { FixedTheme } from '../layout/FixedTheme';
 import { Page } from '../layout/Page';
 import { TitleBar } from '../layout/TitleBar';
+
+import { ResultSummary } from './ResultSummary';
 
 interface Props {
   title: string;

@@ -8,12 +8,13 @@ import {
 } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { QrCode } from './QrCode';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { spacing, targetSize } from '../../theme/metrics';
 import { codePalette } from '../../theme/palettes';
 import { AppText, SupportingText } from '../ui/AppText';
 import { RoundButton } from '../ui/RoundButton';
+
+import { QrCode } from './QrCode';
 
 // Parts within five pages stay mounted and are not encoded again. Each one holds a bitmap.
 const MOUNTED_PAGE_COUNT = 11;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount, formatDay, formatNumber, formatTime } from '../../domain/formatting';
+import { formatCount, formatDay, formatNumber, formatLocalTime } from '../../domain/formatting';
 import type { Race } from '../../domain/race';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { radius, spacing } from '../../theme/metrics';
@@ -27,7 +27,7 @@ export function ResultSummary({ race }: { race: Race }): ReactElement {
               {race.teamName}
             </AppText>
             <AppText variant="caption" color={fixedColors.panelLabel}>
-              {formatCount(race.passageCount, 'passage')} · {formatTime(eventTime)}
+              {formatCount(race.passageCount, 'passage')} · {formatLocalTime(eventTime)}
             </AppText>
           </View>
         </ContourPanel>
@@ -40,7 +40,10 @@ export function ResultSummary({ race }: { race: Race }): ReactElement {
         <TeamHeading team={race} isSmall />
         <View style={styles.readouts}>
           <Readout label="Passages" value={formatNumber(race.passageCount)} />
-          <Readout label={`${eventName} · ${formatDay(eventTime)}`} value={formatTime(eventTime)} />
+          <Readout
+            label={`${eventName} · ${formatDay(eventTime)}`}
+            value={formatLocalTime(eventTime)}
+          />
         </View>
       </ContourPanel>
     </View>

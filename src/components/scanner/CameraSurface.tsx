@@ -3,15 +3,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RejectionToast } from './RejectionToast';
-import { ScanHint } from './ScanHint';
-import { ScannerBar, TorchSwitch } from './ScannerControls';
-import { Viewfinder } from './Viewfinder';
 import { useServices } from '../../contexts/ServicesContext';
 import { useCameraStatus } from '../../hooks/useCameraStatus';
 import type { Scanner } from '../../hooks/useScanner';
 import { spacing } from '../../theme/metrics';
 import { darkPalette } from '../../theme/palettes';
+
+import { RejectionToast } from './RejectionToast';
+import { ScanHint } from './ScanHint';
+import { ScannerBar, TorchSwitch } from './ScannerControls';
+import { Viewfinder } from './Viewfinder';
 
 export interface CameraSurfaceProps<Result> {
   title: string;

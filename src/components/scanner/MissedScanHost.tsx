@@ -1,12 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeMissedScan } from './outcomeContent';
 import { MissedScanContext } from '../../contexts/MissedScanContext';
 import type { MissedScan } from '../../domain/scanOutcome';
 import { StrongText } from '../ui/AppText';
 import { SAVE_FAILED_MESSAGE } from '../ui/Callout';
 import { NoticeDialog } from '../ui/NoticeDialog';
+
+import { describeMissedScan } from './outcomeContent';
 
 /** Shows, over any screen, a scan that failed after its scanner was closed. */
 export function MissedScanHost({ children }: { children: ReactNode }): ReactElement {

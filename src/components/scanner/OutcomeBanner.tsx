@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { Animated, Easing, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Countdown } from './Countdown';
-import { getOutcomeContent } from './outcomeContent';
 import type { BannerOutcome } from '../../domain/scanOutcome';
 import { useAnimationProgress } from '../../hooks/useAnimationProgress';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -13,6 +11,9 @@ import { AppText } from '../ui/AppText';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Glyph } from '../ui/Glyph';
 import { WideButton } from '../ui/WideButton';
+
+import { Countdown } from './Countdown';
+import { getOutcomeContent } from './outcomeContent';
 
 const ENTRANCE_MS = 200;
 const ENTRANCE_EASING = Easing.out(Easing.cubic);

@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useViewfinderBounds } from './Viewfinder';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
+
+import { useViewfinderBounds } from './Viewfinder';
 
 const DISTANCE_HINT_DELAY_MS = 5_000;
 

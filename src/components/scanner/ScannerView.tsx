@@ -1,7 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
-import { CameraPermissionPage } from './CameraPermissionPage';
-import { CameraSurface, type CameraSurfaceProps } from './CameraSurface';
 import { useServices } from '../../contexts/ServicesContext';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { darkPalette } from '../../theme/palettes';
@@ -9,6 +7,9 @@ import { FailurePage } from '../layout/FailurePage';
 import { FixedTheme } from '../layout/FixedTheme';
 import { Page } from '../layout/Page';
 import { TitleBar } from '../layout/TitleBar';
+
+import { CameraPermissionPage } from './CameraPermissionPage';
+import { CameraSurface, type CameraSurfaceProps } from './CameraSurface';
 
 /** Shows the camera, or the reason why it cannot run. */
 export function ScannerView<Result>(props: CameraSurfaceProps<Result>): ReactElement {

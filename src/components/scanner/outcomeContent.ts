@@ -1,4 +1,4 @@
-import { formatEmbeddedText, formatTime } from '../../domain/formatting';
+import { formatEmbeddedText, formatLocalTime } from '../../domain/formatting';
 import type { BannerOutcome } from '../../domain/scanOutcome';
 import type { Tone } from '../../theme/palettes';
 import { SAVE_FAILED_MESSAGE } from '../ui/Callout';
@@ -23,7 +23,7 @@ export function getOutcomeContent(outcome: BannerOutcome): OutcomeContent {
         tone: 'success',
         icon: 'checkmark-circle',
         label: `Passage ${seq}`,
-        title: `${formatEmbeddedText(pcId)} recorded\nat ${formatTime(readAt)}`,
+        title: `${formatEmbeddedText(pcId)} recorded\nat ${formatLocalTime(readAt)}`,
       };
     }
     case 'duplicate': {
@@ -33,14 +33,14 @@ export function getOutcomeContent(outcome: BannerOutcome): OutcomeContent {
         icon: 'checkmark-done-circle',
         label: `Passage ${seq}`,
         title: 'Already recorded',
-        detail: `${formatEmbeddedText(pcId)} was saved at ${formatTime(readAt)}.`,
+        detail: `${formatEmbeddedText(pcId)} was saved at ${formatLocalTime(readAt)}.`,
       };
     }
     case 'testPassed':
       return {
         tone: 'info',
         icon: 'flask',
-        label: `Test · ${formatTime(outcome.readAt)}`,
+        label: `Test · ${formatLocalTime(outcome.readAt)}`,
         title: 'Test reading OK –\nnot recorded',
         passedChecks: ['The camera reads codes', 'The clock check passes', 'This phone can save'],
       };

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, StrongText } from './AppText';
-import { Glyph, type GlyphName } from './Glyph';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { radius, spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
+
+import { AppText, StrongText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
 
 export const SAVE_FAILED_MESSAGE = 'Could not save – try again';
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph, type GlyphName } from './Glyph';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import type { Tone } from '../../theme/palettes';
+
+import { Glyph, type GlyphName } from './Glyph';
 
 export function GlyphTile({ icon, tone }: { icon: GlyphName; tone: Tone }): ReactElement {
   const { foreground, background } = useAppTheme().palette.tones[tone];

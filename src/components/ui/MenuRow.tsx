@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { AppText } from './AppText';
-import { Glyph, type GlyphName } from './Glyph';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing, targetSize } from '../../theme/metrics';
+
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
 
 interface Props {
   label: string;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { fixedColors, type Tone } from '../../theme/palettes';
+
 import { SupportingText } from './AppText';
 import type { GlyphName } from './Glyph';
 import { GlyphTile } from './GlyphTile';

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { radius, spacing } from '../../theme/metrics';
+
+import { AppText } from './AppText';
 
 /** A circle of `size` points that widens for long numbers. */
 export function NumberDot({ value, size }: { value: number; size: number }): ReactElement {

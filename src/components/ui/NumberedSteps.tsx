@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { spacing } from '../../theme/metrics';
+
 import { AppText } from './AppText';
 import { NumberDot } from './NumberDot';
 import { OutlinedGroup } from './OutlinedGroup';
-import { useIsCompact } from '../../hooks/useIsCompact';
-import { spacing } from '../../theme/metrics';
 
 export function NumberedSteps({ steps }: { steps: string[] }): ReactElement {
   const isCompact = useIsCompact();

@@ -3,13 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
-import { ButtonRow } from './ButtonRow';
-import { ErrorCallout, SAVE_FAILED_MESSAGE } from './Callout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { radius, spacing } from '../../theme/metrics';
+
+import { AppText } from './AppText';
+import { ButtonRow } from './ButtonRow';
+import { ErrorCallout, SAVE_FAILED_MESSAGE } from './Callout';
 
 const MAX_SHORT_TITLE_LENGTH = 60;
 

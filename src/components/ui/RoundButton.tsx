@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { Glyph, type GlyphName } from './Glyph';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { radius, targetSize } from '../../theme/metrics';
+
+import { Glyph, type GlyphName } from './Glyph';
 
 interface Props {
   /** For screen readers. */

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ErrorCallout } from './Callout';
-import { WideButton } from './WideButton';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { fixedColors } from '../../theme/palettes';
+
+import { ErrorCallout } from './Callout';
+import { WideButton } from './WideButton';
 
 interface Props {
   label: string;

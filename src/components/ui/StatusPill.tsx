@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Glyph, type GlyphName } from './Glyph';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { radius, spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
+
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
 
 interface Props {
   label: string;

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { AppText } from './AppText';
-import { Glyph, type GlyphName } from './Glyph';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { radius, spacing, targetSize } from '../../theme/metrics';
 import { fixedColors, type ColorPair } from '../../theme/palettes';
+
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
 
 interface Props {
   label: string;

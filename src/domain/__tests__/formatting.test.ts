@@ -1,4 +1,4 @@
-import { formatCount, formatDuration, formatEmbeddedText, formatSplit } from '../formatting';
+import { formatCount, formatShortDuration, formatEmbeddedText, formatSplit } from '../formatting';
 
 test.each([
   [0, '0 passages'],
@@ -23,8 +23,8 @@ test.each([
   [-600_000, '10 min'],
   [90_000, '1 min 30 s'],
   [3_900_000, '1 h 5 min'],
-])('formatDuration(%i) is %j', (durationMs, expected) => {
-  expect(formatDuration(durationMs)).toBe(expected);
+])('formatShortDuration(%i) is %j', (durationMs, expected) => {
+  expect(formatShortDuration(durationMs)).toBe(expected);
 });
 
 describe('formatEmbeddedText', () => {

@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ClockRemedy } from './ClockRemedy';
 import { Explanation } from '../../components/layout/Explanation';
 import { Page } from '../../components/layout/Page';
 import { TitleBar } from '../../components/layout/TitleBar';
@@ -13,13 +12,15 @@ import { SettingsButton } from '../../components/ui/SettingsButton';
 import { WideButton } from '../../components/ui/WideButton';
 import { useServices } from '../../contexts/ServicesContext';
 import { hasDisabledSetting, type ClockState } from '../../domain/clock';
-import { formatCount, formatDuration, formatTime } from '../../domain/formatting';
+import { formatCount, formatShortDuration, formatLocalTime } from '../../domain/formatting';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useClockState } from '../../hooks/useClockState';
 import { useRaceSnapshot } from '../../hooks/useRaceSnapshot';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
+
+import { ClockRemedy } from './ClockRemedy';
 
 export function ClockBlockedScreen(props: ScreenProps<'ClockBlocked'>): ReactElement | null {
   const { navigation, route } = props;
@@ -62,7 +63,7 @@ function BlockedPage({ clockState, refusal, onRecheck }: BlockedPageProps): Reac
   const footer = (
     <>
       {recheckedAt !== null && (
-        <ErrorCallout message={`Still blocked at ${formatTime(recheckedAt)}`} />
+        <ErrorCallout message={`Still blocked at ${formatLocalTime(recheckedAt)}`} />
       )}
       <SettingsButton label="Open date settings" openSettings={systemSettings.openDateSettings} />
       <WideButton label="Check again" icon="refresh" onPress={handleRecheck} />
@@ -102,7 +103,7 @@ function describeCause(clockState: ClockState): string {
     return `Turn on automatic ${clockState.autoTime === false ? 'time' : 'time zone'}`;
   }
   const direction = clockState.monotonicDrift > 0 ? 'ahead' : 'back';
-  return `The clock jumped ${formatDuration(clockState.monotonicDrift)} ${direction}`;
+  return `The clock jumped ${formatShortDuration(clockState.monotonicDrift)} ${direction}`;
 }
 
 const styles = StyleSheet.create({

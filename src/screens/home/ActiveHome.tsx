@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { HomeLayout, type HomePageProps } from './HomeLayout';
 import { RaceOverview } from '../../components/race/RaceOverview';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { OutlinedGroup } from '../../components/ui/OutlinedGroup';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useClockState } from '../../hooks/useClockState';
+
+import { HomeLayout, type HomePageProps } from './HomeLayout';
 
 interface Props extends HomePageProps {
   onFinish: () => void;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { HomeLayout, type HomePageProps } from './HomeLayout';
 import { WelcomePanel } from '../../components/race/WelcomePanel';
 import { NumberedSteps } from '../../components/ui/NumberedSteps';
+
+import { HomeLayout, type HomePageProps } from './HomeLayout';
 
 const RACE_STEPS = [
   'Scan your team code',

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { HomeLayout, type HomePageProps } from './HomeLayout';
 import { RaceOverview } from '../../components/race/RaceOverview';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { OutlinedGroup } from '../../components/ui/OutlinedGroup';
 import { StatusPill } from '../../components/ui/StatusPill';
+
+import { HomeLayout, type HomePageProps } from './HomeLayout';
 
 export function FinishedHome({ openScreen, isCovered }: HomePageProps): ReactElement {
   return (

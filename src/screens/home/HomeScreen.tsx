@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
-import { ActiveHome } from './ActiveHome';
-import { EmptyHome } from './EmptyHome';
-import { FinishedHome } from './FinishedHome';
 import { ClockNoticeDialog } from '../../components/race/ClockNoticeDialog';
 import { FinishDialog } from '../../components/race/FinishDialog';
 import { useClockNotice } from '../../hooks/useClockNotice';
 import { useRaceState } from '../../hooks/useRaceSnapshot';
 import type { RouteParams, ScreenProps } from '../../navigation/routes';
+
+import { ActiveHome } from './ActiveHome';
+import { EmptyHome } from './EmptyHome';
+import { FinishedHome } from './FinishedHome';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const raceState = useRaceState();

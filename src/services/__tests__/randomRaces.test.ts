@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
-import { anyCommands, runRace } from './raceModel';
 import { START_TIME } from '../../../test/support/raceFixture';
 import { parseResultPayload } from '../../domain/resultPayload';
+
+import { anyCommands, runRace } from './raceModel';
 
 const RUN_OPTIONS = { seed: 20270313, numRuns: 500 };
 

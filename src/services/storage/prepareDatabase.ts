@@ -1,4 +1,5 @@
 import type { SqlDatabase } from '../types';
+
 import { migrateDatabase } from './migrations';
 
 // With these settings a commit is on disk before it resolves; `fullfsync` makes that true on iOS.

@@ -1,5 +1,6 @@
 import type { ActiveRace, FinishedRace, Passage, Race } from '../../domain/race';
 import type { SqlDatabase, SqlValue } from '../types';
+
 import { convertRaceRow, RACE_COLUMNS, type RaceRow } from './raceRow';
 
 export interface RaceSnapshot {

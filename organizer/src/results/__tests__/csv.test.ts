@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { buildTeamCodes } from '../../../../test/support/teamCodes';
 import { buildCsv } from '../csv';
+
 import { readIntoNewEvent } from './eventFixture';
 
 async function exportTeam(options) {

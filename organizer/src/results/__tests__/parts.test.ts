@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
-import { readIntoNewEvent } from './eventFixture';
 import { buildTeamCodes } from '../../../../test/support/teamCodes';
+
+import { readIntoNewEvent } from './eventFixture';
 
 let foxes;
 let herons;

@@ -1,5 +1,6 @@
 import { buildTeamCodes } from '../../../../test/support/teamCodes';
 import { chooseKey, chooseResult } from '../raceEvent';
+
 import { readIntoNewEvent } from './eventFixture';
 
 let team;

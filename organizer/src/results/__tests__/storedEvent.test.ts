@@ -1,5 +1,6 @@
-import { EventFixture } from './eventFixture';
 import { event, missingPart } from '../../../../test/fixtures/organizer-schema-1.json';
+
+import { EventFixture } from './eventFixture';
 
 test('a schema 1 event opens with every status and warning', () => {
   const { rows } = Object.assign(new EventFixture(), { event });
