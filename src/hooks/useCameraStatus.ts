@@ -1,6 +1,7 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useIsScreenActive } from './useIsScreenActive';
+import { useTimeout } from './useTimeout';
 
 // Android reports no error for a camera that another app holds; it just never becomes ready.
 const START_TIMEOUT_MS = 10_000;
@@ -25,14 +26,10 @@ export function useCameraStatus(onStartTimeout: (error: Error) => void): CameraS
     setIsTorchOn(false);
   }
 
-  useEffect(() => {
-    if (!isScreenActive || isReady) return;
-    const timeout = setTimeout(
-      () => onStartTimeout(new Error(`onCameraReady was not called within ${START_TIMEOUT_MS} ms`)),
-      START_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timeout);
-  }, [isScreenActive, isReady, onStartTimeout]);
+  useTimeout(
+    () => onStartTimeout(new Error(`onCameraReady was not called within ${START_TIMEOUT_MS} ms`)),
+    isScreenActive && !isReady ? START_TIMEOUT_MS : null,
+  );
 
   return {
     shouldMountCamera: isScreenActive,

@@ -16,7 +16,7 @@ const CONTOUR_CENTER = { x: 290, y: 150 };
 
 const ringPaths = Array.from({ length: RING_COUNT }, (_, index) => buildRingPath(index + 1));
 
-/** SVG paths of contour lines around one summit, in a 360 × 450 view box. */
+/** SVG paths of contour lines around one centre, in a 360 × 450 view box. */
 export const CONTOUR_PATHS = {
   minor: ringPaths.filter((_, index) => index % MAJOR_RING_INTERVAL !== 0).join(''),
   major: ringPaths.filter((_, index) => index % MAJOR_RING_INTERVAL === 0).join(''),

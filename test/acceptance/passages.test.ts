@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { advanceTime, launchActiveRace, launchApp, pressButton } from '../support/appDriver';
 import { MINUTE_MS } from '../support/raceFixture';
@@ -84,11 +85,11 @@ test('reaching the end loads the remaining passages', async () => {
   await launchActiveRace(150);
   await pressButton('Passages');
   for (let count = 0; count < 3; count += 1) {
-    fireEvent(screen.getByTestId('passage-list'), 'endReached');
+    fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
     await advanceTime(0);
   }
 
-  expect(screen.getByTestId('passage-list').props.data).toHaveLength(150);
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(150);
 });
 
 test('a failed read can be retried', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import qrEncoder from 'qrcode';
-import { Dimensions } from 'react-native';
+import { Dimensions, FlatList } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import {
@@ -26,7 +26,7 @@ async function openResult(passageCount: number, frameCount = 4) {
 
 async function swipeToPart(partNumber: number) {
   const { width, height } = Dimensions.get('window');
-  fireEvent.scroll(screen.getByTestId('result-parts'), {
+  fireEvent.scroll(screen.UNSAFE_getByType(FlatList).findByType('RCTScrollView'), {
     nativeEvent: {
       contentOffset: { x: (partNumber - 1) * width, y: 0 },
       contentSize: { width: 3 * width, height },

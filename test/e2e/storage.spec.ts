@@ -29,7 +29,7 @@ test('scrolling reaches the last passage of a long race', async ({ page }) => {
   const preview = new Preview(page);
   await preview.loadScenario('passages-150');
   await preview.pressButton('Passages');
-  await preview.phone.getByTestId('passage-list').hover();
+  await preview.phone.getByLabel(/^Passage 1,/).hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 3_000);

@@ -6,7 +6,7 @@ import { ToneIcon } from './ToneIcon';
 
 export function NoticeBanner({ notice }: { notice: Notice | null }): ReactElement {
   return (
-    <div role="status" aria-label="Latest read" className="notice-region">
+    <div role="status" aria-label="Latest read">
       {notice && (
         <div className={`notice ${notice.tone}`}>
           <p className="notice-label">

@@ -6,9 +6,9 @@ import type { TeamStatus } from '../results/teamRows';
 import { ToneIcon } from './ToneIcon';
 
 export function StatusBadge({ status }: { status: TeamStatus }): ReactElement {
-  const { label, tone, meaning } = STATUSES[status];
+  const { label, tone, description } = STATUSES[status];
   return (
-    <span className={`pill ${tone}`} title={meaning}>
+    <span className={`pill ${tone}`} title={description}>
       <ToneIcon tone={tone} />
       {label}
     </span>

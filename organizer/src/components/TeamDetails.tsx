@@ -27,7 +27,7 @@ export function TeamDetails({
       <p className="supporting">
         {status === 'conflict'
           ? 'Everything is kept. Choose what counts; you can change it later.'
-          : STATUSES[status].meaning}
+          : STATUSES[status].description}
       </p>
       {keys.length > 1 &&
         keys.map((key, index) => (

@@ -70,14 +70,14 @@ export function buildNotice(outcome: ReadOutcome, event: RaceEvent, rows: TeamRo
     case 'checkInClosed':
       return {
         tone: 'error',
-        label: `Team ${formatEmbeddedText(outcome.teamId)}`,
+        label: describeTeam(outcome.teamId),
         title: 'Check-in is closed',
         detail: 'This key does not count. To accept it, reopen check-in and scan it again.',
       };
     case 'signatureIgnored':
       return {
         tone: 'error',
-        label: `Team ${formatEmbeddedText(outcome.teamId)}`,
+        label: describeTeam(outcome.teamId),
         title: 'A different verification code is on file',
         detail: 'This one was not used, and no row has changed.',
       };
@@ -111,11 +111,11 @@ function buildTeamNotice(teamId: string, rows: TeamRow[], isRepeated: boolean): 
   const status = STATUSES[row?.status ?? 'needsSignature'];
   if (row?.needsSignature) {
     const detail =
-      row.status === 'conflict' ? status.meaning : 'It is the second tab of the result.';
+      row.status === 'conflict' ? status.description : 'It is the second tab of the result.';
     return { tone: 'warning', label, title: 'Now scan the verification code', detail };
   }
   const hint = row?.result?.isPairedByKey
     ? ' If you have not scanned this phone’s verification code, scan it now.'
     : '';
-  return { tone: status.tone, label, title: status.label, detail: status.meaning + hint };
+  return { tone: status.tone, label, title: status.label, detail: status.description + hint };
 }

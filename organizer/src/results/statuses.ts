@@ -2,40 +2,40 @@ import type { Tone } from '../../../src/theme/palettes';
 
 import type { TeamStatus } from './teamRows';
 
-export const STATUSES: Record<TeamStatus, { label: string; tone: Tone; meaning: string }> = {
+export const STATUSES: Record<TeamStatus, { label: string; tone: Tone; description: string }> = {
   verified: {
     label: 'Verified',
     tone: 'success',
-    meaning: 'The checksum, the signature and the check-in key all match.',
+    description: 'The checksum, the signature and the check-in key all match.',
   },
   checksumMatches: {
     label: 'Checksum matches',
     tone: 'info',
-    meaning: 'The result is complete. No check-in key is on file, so its origin is not proven.',
+    description: 'The result is complete. No check-in key is on file, so its origin is not proven.',
   },
   checkedIn: {
     label: 'Checked in',
     tone: 'info',
-    meaning: 'The key is on file. Scan the result code at the finish.',
+    description: 'The key is on file. Scan the result code at the finish.',
   },
   needsSignature: {
     label: 'Needs verification code',
     tone: 'warning',
-    meaning: 'The result has been read, but not verified.',
+    description: 'The result has been read, but not verified.',
   },
   altered: {
     label: 'Altered',
     tone: 'error',
-    meaning: 'The checksum or the signature fails. Do not accept this result.',
+    description: 'The checksum or the signature fails. Do not accept this result.',
   },
   differentPhone: {
     label: 'Different phone',
     tone: 'error',
-    meaning: 'It is signed by another key than the one read at check-in.',
+    description: 'It is signed by another key than the one read at check-in.',
   },
   conflict: {
     label: 'Conflict',
     tone: 'warning',
-    meaning: 'This team has a second key or result. Open its row and choose.',
+    description: 'This team has a second key or result. Open its row and choose.',
   },
 };

@@ -62,7 +62,7 @@ function buildTeamRow(
     .listResults(teamId)
     .filter(
       (stored, resultIndex, all) =>
-        !all.slice(resultIndex + 1).some((later) => isNewerReading(later, stored)),
+        !all.slice(resultIndex + 1).some((later) => supersedesResult(later, stored)),
     )
     .map((stored) => buildResultView(stored, index.getVerdict(stored), lists.course));
 
@@ -90,7 +90,7 @@ function buildTeamRow(
   };
 }
 
-function isNewerReading(later: StoredResult, earlier: StoredResult): boolean {
+function supersedesResult(later: StoredResult, earlier: StoredResult): boolean {
   return earlier.validSignatures.length === 0 && sharesFirstPart(later, earlier);
 }
 

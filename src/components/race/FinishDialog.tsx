@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { formatCount, formatEmbeddedText, formatLocalTime } from '../../domain/formatting';
@@ -6,6 +6,7 @@ import { waitForPaint } from '../../hooks/useAfterPaint';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useClockState } from '../../hooks/useClockState';
 import { useRaceSnapshot } from '../../hooks/useRaceSnapshot';
+import { useTimeout } from '../../hooks/useTimeout';
 import { fixedColors } from '../../theme/palettes';
 import { StrongText, SupportingText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
@@ -32,10 +33,7 @@ export function FinishDialog({ onCancel, onFinished }: Props): ReactElement {
     onFinished();
   });
 
-  useEffect(() => {
-    const timeout = setTimeout(() => setCanConfirm(true), CONFIRM_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  useTimeout(() => setCanConfirm(true), CONFIRM_DELAY_MS);
 
   return (
     <PromptDialog

@@ -41,7 +41,6 @@ export function PartPager({ parts }: { parts: string[] }): ReactElement {
     <View>
       <FlatList
         ref={listRef}
-        testID="result-parts"
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Animated, Easing, StyleSheet } from 'react-native';
 
 import { useAnimationProgress } from '../../hooks/useAnimationProgress';
+import { useTimeout } from '../../hooks/useTimeout';
 
 const PAUSE_MS = 2_000;
 
@@ -14,12 +15,7 @@ interface Props {
 export function Countdown({ color, onElapsed }: Props): ReactElement {
   const progress = useAnimationProgress(PAUSE_MS, Easing.linear);
   const scaleX = progress.interpolate({ inputRange: [0, 1], outputRange: [1, 0] });
-  const handleTimeout = useEffectEvent(onElapsed);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => handleTimeout(), PAUSE_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  useTimeout(onElapsed, PAUSE_MS);
 
   return (
     <Animated.View style={[styles.bar, { backgroundColor: color, transform: [{ scaleX }] }]} />

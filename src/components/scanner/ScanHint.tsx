@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useTimeout } from '../../hooks/useTimeout';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 
@@ -12,10 +13,7 @@ const DISTANCE_HINT_DELAY_MS = 5_000;
 export function ScanHint(): ReactElement {
   const { top, size } = useViewfinderBounds();
   const [isDelayElapsed, setIsDelayElapsed] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsDelayElapsed(true), DISTANCE_HINT_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  useTimeout(() => setIsDelayElapsed(true), DISTANCE_HINT_DELAY_MS);
 
   return (
     <AppText variant="bodyMedium" style={[styles.hint, { top: top + size + spacing.xl }]}>

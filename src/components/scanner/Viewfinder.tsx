@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { fixedColors } from '../../theme/palettes';
 
 const CORNER_RADIUS = 26;
-const CORNER_ARM = 30;
+const CORNER_SEGMENT_LENGTH = 30;
 
 interface ViewfinderBounds {
   left: number;
@@ -46,13 +46,13 @@ export const Viewfinder = memo(function Viewfinder({ color }: { color: string })
 
 /** One path fragment per corner, clockwise from the top left. Each starts with its first point. */
 function buildCornerPaths({ left, top, size }: ViewfinderBounds): string[] {
-  const [r, arm] = [CORNER_RADIUS, CORNER_ARM];
+  const [r, length] = [CORNER_RADIUS, CORNER_SEGMENT_LENGTH];
   const [right, bottom] = [left + size, top + size];
   const arc = `a${r} ${r} 0 0 1`;
   return [
-    `${left} ${top + r + arm}v${-arm}${arc} ${r} ${-r}h${arm}`,
-    `${right - r - arm} ${top}h${arm}${arc} ${r} ${r}v${arm}`,
-    `${right} ${bottom - r - arm}v${arm}${arc} ${-r} ${r}h${-arm}`,
-    `${left + r + arm} ${bottom}h${-arm}${arc} ${-r} ${-r}v${-arm}`,
+    `${left} ${top + r + length}v${-length}${arc} ${r} ${-r}h${length}`,
+    `${right - r - length} ${top}h${length}${arc} ${r} ${r}v${length}`,
+    `${right} ${bottom - r - length}v${length}${arc} ${-r} ${r}h${-length}`,
+    `${left + r + length} ${bottom}h${-length}${arc} ${-r} ${-r}v${-length}`,
   ];
 }

@@ -20,7 +20,7 @@ import { useRaceSnapshot } from '../../hooks/useRaceSnapshot';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
 
-import { ClockRemedy } from './ClockRemedy';
+import { UnblockInstructions } from './UnblockInstructions';
 
 export function ClockBlockedScreen(props: ScreenProps<'ClockBlocked'>): ReactElement | null {
   const { navigation, route } = props;
@@ -84,7 +84,7 @@ function BlockedPage({ clockState, refusal, onRecheck }: BlockedPageProps): Reac
           </>
         }
       >
-        <ClockRemedy clockState={clockState} />
+        <UnblockInstructions clockState={clockState} />
         {passageCount > 0 && (
           <View style={styles.passageNotice}>
             <Glyph name="lock-closed-outline" color={palette.supportingText} size={20} />

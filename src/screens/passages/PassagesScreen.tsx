@@ -42,7 +42,6 @@ export function PassagesScreen(): ReactElement {
         />
       ) : (
         <FlatList
-          testID="passage-list"
           data={passages}
           keyExtractor={({ seq }) => String(seq)}
           initialNumToRender={12}

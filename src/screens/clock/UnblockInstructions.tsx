@@ -16,7 +16,7 @@ const AUTOMATIC_TIME_STEP = {
 };
 
 /** The settings that are off or, after a clock change, the steps that unblock the phone. */
-export function ClockRemedy({ clockState }: { clockState: ClockState }): ReactElement {
+export function UnblockInstructions({ clockState }: { clockState: ClockState }): ReactElement {
   const { platform } = useServices();
   const { autoTime, autoZone } = clockState;
   if (hasDisabledSetting(clockState)) {
