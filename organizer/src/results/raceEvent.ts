@@ -96,6 +96,15 @@ export function sharesFirstPart(
   return left.parts.some((part) => part.partNumber === 1 && includesPart(right.parts, part));
 }
 
-export function discardSignature(event: RaceEvent, { signature }: SignatureCode): RaceEvent {
-  return { ...event, signatures: event.signatures.filter((code) => code.signature !== signature) };
+/** Compares every field: an edited copy of a code keeps its `signature`. */
+export function isSameSignatureCode(
+  left: SignatureCode | undefined,
+  right: SignatureCode,
+): boolean {
+  return left?.signature === right.signature && JSON.stringify(left) === JSON.stringify(right);
+}
+
+export function discardSignature(event: RaceEvent, signature: SignatureCode): RaceEvent {
+  const signatures = event.signatures.filter((code) => !isSameSignatureCode(code, signature));
+  return { ...event, signatures };
 }

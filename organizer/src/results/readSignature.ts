@@ -2,7 +2,7 @@ import { verifyResult } from '../../../src/domain/resultVerification';
 import type { SignatureCode } from '../../../src/domain/verificationCodes';
 
 import { EventIndex } from './eventIndex';
-import type { RaceEvent, StoredResult } from './raceEvent';
+import { isSameSignatureCode, type RaceEvent, type StoredResult } from './raceEvent';
 import type { ReadTransition, ReadOutcome } from './readOutcome';
 import { computeSha256 } from './sha256';
 
@@ -11,7 +11,7 @@ export async function readSignature(
   event: RaceEvent,
   signature: SignatureCode,
 ): Promise<ReadTransition> {
-  if (event.signatures.some((stored) => isSameCode(stored, signature))) {
+  if (event.signatures.some((stored) => isSameSignatureCode(stored, signature))) {
     return { event, outcome: findOutcome(event, signature, 'repeated') };
   }
   const results = await Promise.all(
@@ -39,7 +39,7 @@ function findOutcome(
 ): ReadOutcome {
   const index = new EventIndex(event);
   const pairedResults = event.results.filter((result) =>
-    isSameCode(index.getVerdict(result).signature, signature),
+    isSameSignatureCode(index.getVerdict(result).signature, signature),
   );
   const paired =
     pairedResults.find((result) => result.validSignatures.length > 0) ?? pairedResults[0];
@@ -51,8 +51,4 @@ function findOutcome(
   return resultWithSameChecksum
     ? { kind: 'signatureIgnored', teamId: resultWithSameChecksum.teamId }
     : { kind: 'signatureUnpaired' };
-}
-
-function isSameCode(left: SignatureCode | undefined, right: SignatureCode): boolean {
-  return left?.signature === right.signature && JSON.stringify(left) === JSON.stringify(right);
 }

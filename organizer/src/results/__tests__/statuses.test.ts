@@ -1,5 +1,5 @@
 import { buildTeamCodes } from '../../../../test/support/teamCodes';
-import { chooseKey, chooseResult } from '../raceEvent';
+import { chooseKey, chooseResult, discardSignature } from '../raceEvent';
 
 import { readIntoNewEvent } from './eventFixture';
 
@@ -76,6 +76,17 @@ test('a SIG that pairs with nothing says so and changes no row', async () => {
 
   expect(fixture.rows).toEqual(rowsBefore);
   expect(fixture.notice.detail).toContain('pairs with no result');
+});
+
+test('discarding an edited copy of a SIG keeps the original', async () => {
+  const fixture = await readIntoNewEvent(
+    team.signature,
+    team.signature.replace('**OK**', '**RF**'),
+  );
+  fixture.event = discardSignature(fixture.event, fixture.event.signatures[1]);
+  await fixture.readCodes(team.payload);
+
+  expect(fixture.statuses).toEqual(['Checksum matches']);
 });
 
 test('an invalid SIG for a verified result is not announced as verified', async () => {
